@@ -1,0 +1,86 @@
+import {
+  addDays,
+  cartSchema,
+  DomainError,
+  getLocalDate,
+  getPromoCodeId,
+  parseOrThrow,
+} from '@tillwell/core';
+import {
+  getOrderLedger,
+  getOrderStatus,
+} from 'database/repositories/orderLedgers';
+import {createOrderRows} from './orderRows';
+import {createSettlementRows} from './paymentRows';
+import {requireValidPromoCode} from './promoCodes';
+
+/** `expectedTotal` is the total that the customer was shown; a different one is refused. */
+export function createSalesService({database, platform, runAction}) {
+  /** Stores the rows of `createRows(action, cart)` unless the cart's order exists. Returns the order id. */
+  function saveCartOnce({type, actorId, cart}, createRows) {
+    return runAction({type, actorId}, async action => {
+      if (!(await getOrderStatus(action.transaction, cart.orderId))) {
+        await action.saveMutation(
+          await createRows(action, parseOrThrow(cartSchema, cart)),
+        );
+      }
+      return cart.orderId;
+    });
+  }
+
+  return {
+    /** Null for a cart that has not become an order. */
+    getOrderStatus: ({orderId}) => getOrderStatus(database, orderId),
+
+    findPromoCode({code}) {
+      const createdAt = platform.clock.getTime();
+      return requireValidPromoCode(database, getPromoCodeId(code), {
+        createdAt,
+        utcOffset: platform.clock.getUtcOffset(createdAt),
+      });
+    },
+
+    completeSale: ({tenders, expectedTotal, ...request}) =>
+      saveCartOnce({...request, type: 'sale'}, async (action, cart) => {
+        const orderRows = await createOrderRows(action, {cart, expectedTotal});
+        return {
+          ...orderRows,
+          ...(await createSettlementRows(action, orderRows, {tenders})),
+        };
+      }),
+
+    saveInvoice: ({expectedTotal, dueDate, ...request}) =>
+      saveCartOnce({...request, type: 'invoice'}, (action, cart) =>
+        createOrderRows(action, {
+          cart,
+          expectedTotal,
+          dueDate:
+            dueDate ??
+            addDays(getLocalDate(action), action.store.invoiceDueDays),
+        }),
+      ),
+
+    payInvoice: ({actorId, orderId, tenders}) =>
+      runAction({type: 'invoicePayment', actorId}, async action => {
+        const status = await getOrderStatus(action.transaction, orderId);
+        if (status !== 'invoice') {
+          throw new DomainError(
+            'invoiceNotOpen',
+            `Order ${orderId} has status ${status}`,
+          );
+        }
+        const ledger = await getOrderLedger(action.transaction, orderId);
+        await action.saveMutation(
+          await createSettlementRows(action, ledger, {tenders}),
+        );
+        return orderId;
+      }),
+
+    recordNoSale: ({actorId, reason}) =>
+      runAction({type: 'noSale', actorId}, async action => {
+        await action.saveMutation({
+          noSaleEvents: [action.createDrawerEvent({reason})],
+        });
+      }),
+  };
+}

@@ -1,0 +1,99 @@
+import {
+  codeField,
+  DomainError,
+  getGiftCardId,
+  isActiveRecord,
+  parseOrThrow,
+  positiveAmountField,
+  TENDER_METHODS,
+} from '@tillwell/core';
+import {getGiftCardBalance} from 'database/repositories/promotions';
+import {findRowById} from 'database/rows';
+import {z} from 'zod';
+import {requireRow} from './records';
+
+export const GIFT_CARD_FUNDING_METHODS = [
+  ...TENDER_METHODS.filter(method => method !== 'gift_card'),
+  'complimentary',
+];
+
+const fundingSchema = z.object({
+  amount: positiveAmountField,
+  method: z.enum(GIFT_CARD_FUNDING_METHODS),
+});
+const issueSchema = fundingSchema.extend({code: codeField});
+
+/** Returns an active card with its `balance`, or throws. */
+export async function requireActiveGiftCard(executor, giftCardId) {
+  const giftCard = await findRowById(executor, 'giftCards', giftCardId);
+  if (!isActiveRecord(giftCard) || !giftCard.active) {
+    throw new DomainError(
+      'giftCardNotValid',
+      `Gift card ${giftCardId} is unknown or inactive`,
+      {field: 'code'},
+    );
+  }
+  return {...giftCard, balance: await getGiftCardBalance(executor, giftCardId)};
+}
+
+function createFundingRows(action, giftCardId, reason, {amount, method}) {
+  const entry = action.createEvent({giftCardId, delta: amount, reason});
+  const payment = action.createDrawerEvent({
+    kind: 'gift_card',
+    sourceId: entry.id,
+    method,
+    amount,
+  });
+  return {
+    giftCardEntries: [entry],
+    payments: method === 'complimentary' ? [] : [payment],
+  };
+}
+
+export function createGiftCardsService({database, runAction}) {
+  return {
+    findGiftCardByCode: ({code}) =>
+      requireActiveGiftCard(database, getGiftCardId(code)),
+
+    issueGiftCard: ({actorId, ...values}) =>
+      runAction({type: 'giftCard', actorId}, async action => {
+        const {code, ...funding} = parseOrThrow(issueSchema, values);
+        const id = getGiftCardId(code);
+        if (await findRowById(action.transaction, 'giftCards', id)) {
+          throw new DomainError(
+            'duplicateCode',
+            `Gift card ${code} exists already`,
+            {field: 'code'},
+          );
+        }
+        await action.saveMutation({
+          giftCards: [
+            action.createVersion({id}, {code, issuedAt: action.createdAt}),
+          ],
+          ...createFundingRows(action, id, 'issue', funding),
+        });
+        return id;
+      }),
+
+    topUpGiftCard: ({actorId, id, ...values}) =>
+      runAction({type: 'giftCard', actorId}, async action => {
+        await requireActiveGiftCard(action.transaction, id);
+        await action.saveMutation(
+          createFundingRows(
+            action,
+            id,
+            'top_up',
+            parseOrThrow(fundingSchema, values),
+          ),
+        );
+      }),
+
+    setGiftCardActive: ({actorId, id, active}) =>
+      runAction({type: 'giftCard', actorId}, async action => {
+        const giftCard = await requireRow(action.transaction, 'giftCards', id);
+        await action.saveMutation({
+          giftCards: [action.createVersion(giftCard, {active})],
+        });
+      }),
+  };
+}
