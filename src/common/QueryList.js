@@ -1,0 +1,35 @@
+import {FlashList} from '@shopify/flash-list';
+import {StyleSheet} from 'react-native';
+import {QueryState} from './States';
+
+const getItemId = item => item.id;
+// A changed search must show the top of its results, not follow a row that stayed.
+const UNANCHORED_SCROLLING = {disabled: true};
+
+/** A virtualized list over a query, paged if it has `loadMore`. `emptyState` is an element. */
+export function QueryList({query, emptyState, ...listProps}) {
+  return (
+    <QueryState query={query}>
+      {items =>
+        items.length === 0 ? (
+          emptyState
+        ) : (
+          <FlashList
+            data={items}
+            keyExtractor={getItemId}
+            onEndReached={query.loadMore}
+            onEndReachedThreshold={1}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={UNANCHORED_SCROLLING}
+            contentContainerStyle={styles.content}
+            {...listProps}
+          />
+        )
+      }
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: 12, paddingBottom: 12},
+});

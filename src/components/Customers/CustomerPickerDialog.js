@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function CustomerPickerDialog() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function DeliveriesScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ProductImage() {
+  return null;
+}

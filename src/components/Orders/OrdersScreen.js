@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function OrdersScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function PrinterSettings() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function ShiftsScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function JoinShopDialog() {
+  return null;
+}

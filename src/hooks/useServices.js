@@ -1,0 +1,11 @@
+import {createContext, useContext} from 'react';
+
+export const ServicesContext = createContext(null);
+
+export function useServices() {
+  return useContext(ServicesContext);
+}
+
+export function usePlatform() {
+  return useServices().platform;
+}

@@ -1,0 +1,28 @@
+export default {
+  en: {
+    Register: 'Register',
+    Orders: 'Orders',
+    Inventory: 'Inventory',
+    Customers: 'Customers',
+    Shifts: 'Shifts',
+    Promotions: 'Discounts',
+    Reports: 'Reports',
+    Settings: 'Settings',
+    more: 'More',
+    lock: 'Lock',
+    lockOrSwitch: 'Lock or switch user',
+  },
+  de: {
+    Register: 'Kasse',
+    Orders: 'Verkäufe',
+    Inventory: 'Bestand',
+    Customers: 'Kunden',
+    Shifts: 'Schichten',
+    Promotions: 'Rabatte',
+    Reports: 'Berichte',
+    Settings: 'Optionen',
+    more: 'Mehr',
+    lock: 'Sperren',
+    lockOrSwitch: 'Sperren oder Benutzer wechseln',
+  },
+};

@@ -1,0 +1,6 @@
+export const locale = {
+  getLanguage: () =>
+    Intl.DateTimeFormat().resolvedOptions().locale.startsWith('de')
+      ? 'de'
+      : 'en',
+};

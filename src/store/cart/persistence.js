@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export async function loadCartState() {
+  return undefined;
+}

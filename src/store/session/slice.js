@@ -1,0 +1,18 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: {userId: null},
+  reducers: {
+    signedIn(state, {payload: userId}) {
+      state.userId = userId;
+    },
+    locked(state) {
+      state.userId = null;
+    },
+  },
+  selectors: {selectUserId: state => state.userId},
+});
+
+export const {signedIn, locked} = sessionSlice.actions;
+export const {selectUserId} = sessionSlice.selectors;

@@ -1,0 +1,4 @@
+import {closeBrowser, closeDevices} from './devices';
+
+afterEach(closeDevices);
+afterAll(closeBrowser);

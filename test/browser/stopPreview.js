@@ -1,0 +1,3 @@
+module.exports = function stopPreview() {
+  globalThis.previewProcess.kill();
+};

@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('../browser/jest.config'),
+  testMatch: ['<rootDir>/test/screenshots/*.tour.js'],
+  testTimeout: 600000,
+};
