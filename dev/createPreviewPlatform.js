@@ -1,6 +1,22 @@
+import {appState} from 'platform/appState';
 import {clock} from 'platform/clock';
 import {locale} from 'platform/locale';
+import {createFakeMailer} from '../test/fakes/mailer';
+import {createCameraStandIn} from './standIns/camera';
 import {createDatabaseStandIn} from './standIns/database';
+import {datePickerStandIn} from './standIns/datePicker';
+import {createFilesStandIn} from './standIns/files';
+import {fontsStandIn} from './standIns/fonts';
+import {createNetworkStandIns} from './standIns/network';
+import {
+  createDocumentsStandIn,
+  createShareStandIn,
+  photoPickerStandIn,
+} from './standIns/pickers';
+import {createPrinterSocketsStandIn} from './standIns/printerSockets';
+import {createViewCaptureStandIn} from './standIns/viewCapture';
+
+const LOCAL_ADDRESS = '192.168.1.20';
 
 function createKeyValueStandIn(prefix) {
   return {
@@ -11,14 +27,30 @@ function createKeyValueStandIn(prefix) {
 }
 
 export function createPreviewPlatform(deviceName) {
+  const files = createFilesStandIn(deviceName);
+  const {listen, http} = createNetworkStandIns(deviceName);
   return {
+    appState,
+    camera: createCameraStandIn(),
     clock,
-    locale,
     database: createDatabaseStandIn(deviceName),
-    keyValueStorage: createKeyValueStandIn(`${deviceName}/settings/`),
+    datePicker: datePickerStandIn,
+    documents: createDocumentsStandIn(files),
+    files,
+    fonts: fontsStandIn,
+    http,
     keychain: createKeyValueStandIn(`${deviceName}/keychain/`),
+    keyValueStorage: createKeyValueStandIn(`${deviceName}/settings/`),
+    locale,
+    mailer: createFakeMailer(),
+    network: {getLocalAddress: async () => LOCAL_ADDRESS},
+    photoPicker: photoPickerStandIn,
     random: {
       getBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),
     },
+    screen: {setKeepAwake() {}},
+    share: createShareStandIn(files),
+    sockets: createPrinterSocketsStandIn(listen),
+    viewCapture: createViewCaptureStandIn(files),
   };
 }

@@ -2,7 +2,7 @@ import {App} from 'App';
 import {createRoot} from 'react-dom/client';
 import {createPreviewPlatform} from './createPreviewPlatform';
 import {seedDemoShopOnce} from './demo/seedDemoShop';
-import {loadFonts} from './loadFonts';
+import {loadFonts} from './standIns/fonts';
 
 const DEMO_DEVICE_NAME = 'demo';
 

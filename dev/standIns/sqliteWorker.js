@@ -1,8 +1,9 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
+import {serveCommands} from './workerCommands';
 
 let database;
 
-const COMMANDS = {
+serveCommands({
   async open({deviceName}) {
     const sqlite = await initializeSqlite();
     const pool = await sqlite.installOpfsSAHPoolVfs({
@@ -17,12 +18,4 @@ const COMMANDS = {
       rowMode: 'object',
       returnValue: 'resultRows',
     }),
-};
-
-self.onmessage = async ({data: {requestId, command, ...request}}) => {
-  try {
-    self.postMessage({requestId, result: await COMMANDS[command](request)});
-  } catch (error) {
-    self.postMessage({requestId, errorMessage: error.message});
-  }
-};
+});
