@@ -1,0 +1,40 @@
+import {FieldFrame} from 'common/forms';
+import {Icon} from 'common/Icon';
+import {Row} from 'common/Stack';
+import {Touchable} from 'common/Touchable';
+import Check from 'lucide-react-native/icons/check';
+import {StyleSheet} from 'react-native';
+import {RADIUS} from 'theme';
+
+/** One colour among `options` (`{value, label, color}`); a check marks the chosen one. */
+export function SwatchField({options, value, onChange, ...frameProps}) {
+  return (
+    <FieldFrame {...frameProps}>
+      <Row isWrapping role="radiogroup" aria-label={frameProps.label}>
+        {options.map(option => (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={option.value === value}
+            onPress={() => onChange(option.value)}
+            style={[styles.swatch, {backgroundColor: option.color}]}>
+            {option.value === value && (
+              <Icon icon={Check} color="textInverse" strokeWidth={3} />
+            )}
+          </Touchable>
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+});
