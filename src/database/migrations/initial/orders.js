@@ -29,10 +29,11 @@ export const ORDER_STATEMENTS = [
     paidBy TEXT`,
   ),
   'CREATE INDEX ordersByNumber ON orders (locationId, registerNumber, number)',
-  'CREATE INDEX ordersByTime ON orders (createdAt)',
+  // Covers the sort order and every filter of searchOrders.
+  'CREATE INDEX ordersByTime ON orders (createdAt, number, status, utcOffset, registerNumber, locationId, userId, customerId)',
   'CREATE INDEX ordersByStatus ON orders (status, createdAt)',
   'CREATE INDEX ordersByPaidTime ON orders (paidLocalTime)',
-  'CREATE INDEX ordersByCustomer ON orders (customerId, createdAt) WHERE customerId IS NOT NULL',
+  'CREATE INDEX ordersByCustomer ON orders (customerId, createdAt, number) WHERE customerId IS NOT NULL',
   'CREATE INDEX ordersByPromoCode ON orders (promoCodeId, status) WHERE promoCodeId IS NOT NULL',
   ...defineSyncedTable(
     'orderLines',
