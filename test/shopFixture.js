@@ -49,7 +49,7 @@ export function createShopFixture(services, ownerId) {
     getProduct,
     getStock: async product => (await getProduct(product.id)).stock,
     getGiftCardBalance: async code =>
-      (await services.giftCards.findGiftCardByCode({code})).balance,
+      (await services.giftCards.findGiftCardByCode({actorId, code})).balance,
     updateStore: values => services.shop.updateStore({actorId, values}),
     addUser: async role =>
       (

@@ -96,12 +96,13 @@ export function FieldRow({children}) {
   );
 }
 
-/** A Dialog with Cancel and Save that asks before it drops typed text. */
+/** A Dialog with Cancel and Save that asks before it drops typed text. `summary` stays in view. */
 export function FormDialog({
   form,
   submitTitle,
   submitVariant = 'primary',
   extraActions = [],
+  summary,
   onClose,
   children,
   ...dialogProps
@@ -120,7 +121,12 @@ export function FormDialog({
     <Dialog
       {...dialogProps}
       onClose={cancel}
-      notice={<FormError form={form} />}
+      notice={
+        <>
+          {summary}
+          <FormError form={form} />
+        </>
+      }
       actions={[
         ...extraActions,
         {title: t('common.cancel'), onPress: cancel},

@@ -15,6 +15,7 @@ import payment from './payment';
 import printers from './printers';
 import promotions from './promotions';
 import receipt from './receipt';
+import records from './records';
 import register from './register';
 import reports from './reports';
 import scanner from './scanner';
@@ -22,6 +23,7 @@ import settings from './settings';
 import shifts from './shifts';
 import staff from './staff';
 import stockCounts from './stockCounts';
+import suppliers from './suppliers';
 import sync from './sync';
 
 /** By feature: `{en, de}`. The `errors` of all features share one namespace, keyed by error code. */
@@ -43,6 +45,7 @@ export const FEATURE_STRINGS = {
   printers,
   promotions,
   receipt,
+  records,
   register,
   reports,
   scanner,
@@ -50,5 +53,6 @@ export const FEATURE_STRINGS = {
   shifts,
   staff,
   stockCounts,
+  suppliers,
   sync,
 };
