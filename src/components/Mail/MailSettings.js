@@ -1,4 +1,117 @@
-// PLACEHOLDER
+import {Banner} from 'common/Badge';
+import {Button} from 'common/Button';
+import {Card, ValueRow} from 'common/Card';
+import {useDialogs} from 'common/dialogs/context';
+import {Row} from 'common/Stack';
+import {EmptyState, QueryState} from 'common/States';
+import {Text} from 'common/Text';
+import {showToast} from 'common/toasts';
+import {useServiceMutation, useServiceQuery} from 'hooks/useService';
+import {useLocalization} from 'localization';
+import Mail from 'lucide-react-native/icons/mail';
+import Send from 'lucide-react-native/icons/send';
+import {MailAccountDialog} from './MailAccountDialog';
+
+function TestEmailCard({address}) {
+  const {t, formatError} = useLocalization();
+  const sendTest = useServiceMutation('mail', 'sendWithAccount');
+  const message = {
+    to: address,
+    subject: t('mail.testSubject'),
+    body: t('mail.testBody'),
+  };
+  return (
+    <Card title={t('mail.testTitle')}>
+      <Text color="textSecondary">{t('mail.testHint', {address})}</Text>
+      {sendTest.isSuccess && (
+        <Banner tone="success" message={t('mail.sent', {address})} />
+      )}
+      {sendTest.isError && (
+        <Banner tone="danger" message={formatError(sendTest.error)} />
+      )}
+      <Row>
+        <Button
+          title={t('mail.sendTest')}
+          icon={Send}
+          isLoading={sendTest.isPending}
+          onPress={() => sendTest.mutate(message)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function AccountCard({account}) {
+  const {t, formatError} = useLocalization();
+  const {openDialog, confirm} = useDialogs();
+  const removeAccount = useServiceMutation('mail', 'removeAccount', {
+    onError: error => showToast(formatError(error), {isError: true}),
+  });
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirm({
+      title: t('mail.removeTitle'),
+      message: t('mail.removeMessage'),
+      confirmTitle: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      removeAccount.mutate();
+    }
+  }
+
+  return (
+    <Card title={t('mail.accountTitle')}>
+      <ValueRow label={t('mail.fromAddress')} value={account.fromAddress} />
+      <ValueRow label={t('mail.host')} value={account.host} />
+      <ValueRow label={t('mail.port')} value={String(account.port)} />
+      <ValueRow label={t('mail.username')} value={account.username} />
+      <Row isWrapping>
+        <Button
+          title={t('common.edit')}
+          onPress={() => openDialog(MailAccountDialog, {account})}
+        />
+        <Button
+          title={t('common.remove')}
+          variant="dangerOutline"
+          onPress={confirmRemoval}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function NoAccountCard() {
+  const {t} = useLocalization();
+  const {openDialog} = useDialogs();
+  return (
+    <Card>
+      <EmptyState
+        icon={Mail}
+        title={t('mail.emptyTitle')}
+        message={t('mail.emptyMessage')}
+        action={{
+          title: t('mail.addAccount'),
+          onPress: () => openDialog(MailAccountDialog, {account: null}),
+        }}
+      />
+    </Card>
+  );
+}
+
 export function MailSettings() {
-  return null;
+  const {t} = useLocalization();
+  const query = useServiceQuery('mail', 'getMailSettings');
+  return (
+    <QueryState query={query}>
+      {({account, isSentByServer}) => (
+        <>
+          {isSentByServer && <Banner message={t('mail.sentByServer')} />}
+          {account && <AccountCard account={account} />}
+          {account && <TestEmailCard address={account.fromAddress} />}
+          {!account && !isSentByServer && <NoAccountCard />}
+        </>
+      )}
+    </QueryState>
+  );
 }
