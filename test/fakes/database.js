@@ -7,7 +7,7 @@ const UNSUPPORTED_SQL = {
   UPSERT: /\bON CONFLICT\b[^;]*\bDO\b/i,
   RETURNING: /\bRETURNING\b/i,
   'window function': /\bOVER\s*\(|\bFILTER\s*\(\s*WHERE\b/i,
-  'row value': /\(\s*[\w.]+\s*(,\s*[\w.]+\s*)+\)\s*(=|<|>|IN\b)/i,
+  'row value': /(?<!\w)\(\s*[\w.]+\s*(,\s*[\w.]+\s*)+\)\s*(=|<|>|IN\b)/i,
   'JSON or FTS5': /\bjson_\w+\s*\(|->|\bfts5\b/i,
   'newer function':
     /\b(iif|unixepoch|concat|concat_ws|format|string_agg|floor|ceil|pragma_\w+)\s*\(/i,
