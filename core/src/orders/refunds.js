@@ -1,6 +1,6 @@
 import {groupBy, sumBy} from '../collections.js';
 import {DomainError} from '../errors.js';
-import {multiplyByRatio} from '../money/arithmetic.js';
+import {multiplyByRatio, roundToIncrement} from '../money/arithmetic.js';
 
 /** Returns the rounded share of all units refunded so far, less what was paid back. */
 export function calculateRefund(
@@ -105,4 +105,17 @@ export function getDefaultRefundTenders(payments, amount) {
   return remainingAmount > 0
     ? [...tenders, {method: 'cash', giftCardId: null, amount: remainingAmount}]
     : tenders;
+}
+
+/** Merges the cash of `tenders` into one tender, rounded to `cashIncrement` as a sale's is. */
+export function roundCashTenders(tenders, cashIncrement) {
+  const cashTenders = tenders.filter(({method}) => method === 'cash');
+  if (cashTenders.length === 0) {
+    return tenders;
+  }
+  const amount = sumBy(cashTenders, tender => tender.amount);
+  return [
+    ...tenders.filter(({method}) => method !== 'cash'),
+    {...cashTenders[0], amount: roundToIncrement(amount, cashIncrement)},
+  ];
 }

@@ -33,7 +33,6 @@ export default {
     },
     changeDue: 'Change due',
     cashToHandBack: 'Hand back in cash',
-    noChange: 'No change due',
     printQueued: 'Sent to the receipt printer',
     noPrinterTitle: 'No receipt printer is set up',
     noPrinterMessage:
@@ -93,7 +92,6 @@ export default {
     },
     changeDue: 'Rückgeld',
     cashToHandBack: 'Bar auszahlen',
-    noChange: 'Kein Rückgeld',
     printQueued: 'An den Bondrucker gesendet',
     noPrinterTitle: 'Kein Bondrucker eingerichtet',
     noPrinterMessage:

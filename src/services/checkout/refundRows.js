@@ -1,7 +1,10 @@
 import {
   addRefundedAmounts,
   DomainError,
+  parseOrThrow,
   priceRefundItems,
+  roundCashTenders,
+  tendersSchema,
 } from '@tillwell/core';
 import {getOrderLedger} from 'database/repositories/orderLedgers';
 import {requireActiveGiftCard} from '../giftCards';
@@ -27,19 +30,22 @@ export async function priceRefund({transaction}, {orderId, items}) {
   return {...refund, ledger};
 }
 
-/** Returns the rows of a priced refund. `tenders` hold positive amounts. */
+/** Returns the rows of a priced refund. `tenders` hold positive amounts; their cash may be exact or rounded. */
 export async function createRefundRows(
   action,
   {ledger, lines, tax, total},
   {refundId, reason, tenders, exchangeOrderId, exchangeCredit = 0},
 ) {
   const orderId = ledger.orders[0].id;
-  const {payments, change, rounding} = requireSettledTenders(action, {
+  const {payments, change} = requireSettledTenders(action, {
     total,
-    tenders,
+    tenders: roundCashTenders(
+      parseOrThrow(tendersSchema, tenders),
+      action.store.cashIncrement,
+    ),
     exchangeCredit,
   });
-  if (change > Math.max(0, -rounding)) {
+  if (change > 0) {
     throw new DomainError(
       'tendersExceedTotal',
       `Cash exceeds the refund total ${total} by ${change}`,

@@ -1,38 +1,18 @@
-import {
-  cartSchema,
-  DomainError,
-  mergeLedgers,
-  parseOrThrow,
-  sumBy,
-} from '@tillwell/core';
-import {
-  getOrderLedger,
-  getOrderStatus,
-} from 'database/repositories/orderLedgers';
+import {cartSchema, mergeLedgers, parseOrThrow} from '@tillwell/core';
+import {getOrderStatus} from 'database/repositories/orderLedgers';
 import {findRowById} from 'database/rows';
-import {addEffectRows} from './effectRows';
 import {createOrderRows} from './orderRows';
 import {createSettlementRows} from './paymentRows';
 import {createRefundRows, priceRefund} from './refundRows';
-
-function createCashReturnRows(action, {payments}, orderId) {
-  const cashAmount = sumBy(
-    payments.filter(payment => payment.method === 'cash'),
-    payment => payment.amount,
-  );
-  return cashAmount === 0
-    ? []
-    : [
-        action.createDrawerEvent({
-          kind: 'trash_return',
-          amount: -cashAmount,
-          orderId,
-        }),
-      ];
-}
+import {createTrashRows, previewTrashing} from './trashRows';
 
 /** `items` are `{orderLineId, qty, isDamaged}`. */
-export function createReturnsService({createId, runAction}) {
+export function createReturnsService({
+  authorize,
+  createId,
+  database,
+  runAction,
+}) {
   return {
     /** A form passes one `refundId` for all its attempts, so a retry refunds once. */
     refundOrder: ({
@@ -87,23 +67,16 @@ export function createReturnsService({createId, runAction}) {
         return cart.orderId;
       }),
 
-    /** `isCashReturned` books the order's net cash as leaving the current drawer. */
-    trashOrder: ({actorId, orderId, reason, isCashReturned = false}) =>
+    /** Says what trashOrder would do, for the confirmation. */
+    async getTrashPreview({actorId, orderId}) {
+      await authorize(actorId, 'trashOrder');
+      return database.read(executor => previewTrashing(executor, orderId));
+    },
+
+    /** `isCashReturned` books the preview's `returnableCash` as leaving the current drawer. */
+    trashOrder: ({actorId, ...request}) =>
       runAction({type: 'trash', actorId}, async action => {
-        const ledger = await getOrderLedger(action.transaction, orderId);
-        if (ledger.orders.length === 0 || ledger.trashRecords.length > 0) {
-          throw new DomainError(
-            'orderAlreadyTrashed',
-            `Order ${orderId} is unknown or trashed`,
-          );
-        }
-        const rows = {
-          trashRecords: [action.createDrawerEvent({orderId, reason})],
-          cashMovements: isCashReturned
-            ? createCashReturnRows(action, ledger, orderId)
-            : [],
-        };
-        await action.saveMutation(addEffectRows(action, ledger, rows, 'trash'));
+        await action.saveMutation(await createTrashRows(action, request));
       }),
   };
 }

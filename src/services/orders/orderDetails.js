@@ -41,6 +41,7 @@ async function createEventResolver(executor, ledger) {
       .map(payment => ({
         ...payment,
         giftCardCode: getGiftCard(payment.giftCardId)?.code ?? null,
+        isGiftCardInactive: getGiftCard(payment.giftCardId)?.active === false,
       })),
   });
 }

@@ -112,6 +112,19 @@ function createEventBlocks({t, formatMoment}, {title, order, event}) {
   ].filter(Boolean);
 }
 
+export function getFileName(title) {
+  return title.replace(/[^\w-]+/g, '-');
+}
+
+/** Returns the message that carries the document named `title` to the order's customer. */
+export function createEmailDraft({t}, {title, store, order}) {
+  return {
+    to: order.customer?.email ?? '',
+    subject: t('receipt.emailSubject', {title, shop: store.name}),
+    body: t('receipt.emailBody', {title, shop: store.name}),
+  };
+}
+
 export function createReceiptLocalizer({receiptLang, currency}) {
   return createLocalizer({language: receiptLang, currency});
 }
@@ -148,10 +161,7 @@ export function createReceipt({store, order, refund}) {
     total,
     payments,
     change: calculateChange(payments),
-    email: {
-      to: order.customer?.email ?? '',
-      subject: t('receipt.emailSubject', {title, shop: store.name}),
-      body: t('receipt.emailBody', {title, shop: store.name}),
-    },
+    fileName: getFileName(title),
+    email: createEmailDraft(localizer, {title, store, order}),
   };
 }

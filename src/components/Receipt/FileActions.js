@@ -1,0 +1,61 @@
+import {useMutation} from '@tanstack/react-query';
+import {Button} from 'common/Button';
+import {useDialogs} from 'common/dialogs/context';
+import {Row} from 'common/Stack';
+import {showToast} from 'common/toasts';
+import {EmailDialog} from 'components/Mail/EmailDialog';
+import {usePlatform} from 'hooks/useServices';
+import {useLocalization} from 'localization';
+import Mail from 'lucide-react-native/icons/mail';
+import Printer from 'lucide-react-native/icons/printer';
+import Share2 from 'lucide-react-native/icons/share-2';
+import {StyleSheet} from 'react-native';
+
+/**
+ * Print, Email and Share for the file of async `createFile`. `email` is `{to, subject, body}`.
+ * `onPrint(shareFile)` replaces the default, which prints through the share sheet.
+ */
+export function FileActions({createFile, email, onPrint}) {
+  const {t} = useLocalization();
+  const {share} = usePlatform();
+  const {openDialog} = useDialogs();
+  const sharing = useMutation({
+    mutationFn: async () => share.shareFile(await createFile()),
+    onError: () => showToast(t('receipt.shareFailed'), {isError: true}),
+  });
+  const shareFile = () => sharing.mutate();
+  const buttons = [
+    {
+      title: t('common.print'),
+      icon: Printer,
+      onPress: onPrint ? () => onPrint(shareFile) : shareFile,
+    },
+    {
+      title: t('common.email'),
+      icon: Mail,
+      onPress: () =>
+        openDialog(EmailDialog, {...email, createAttachment: createFile}),
+    },
+    {
+      title: t('common.share'),
+      icon: Share2,
+      isLoading: sharing.isPending,
+      onPress: shareFile,
+    },
+  ];
+
+  return (
+    <Row isWrapping>
+      {buttons.map(button => (
+        <Button
+          key={button.title}
+          isDisabled={sharing.isPending}
+          style={styles.button}
+          {...button}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({button: {flexGrow: 1, paddingHorizontal: 8}});
