@@ -1,1 +1,11 @@
-export {};
+export * from './access.js';
+export * from './corrections.js';
+export * from './endpoints.js';
+export * from './errors.js';
+export * from './joinCodes.js';
+export * from './joining.js';
+export * from './limits.js';
+export * from './messages.js';
+export * from './paging.js';
+export * from './planPush.js';
+export * from './pushBatch.js';

@@ -1,4 +1,7 @@
-// PLACEHOLDER
-export function createSyncService() {
-  return {};
+export function createSyncService(context, services) {
+  return {
+    logIn: request => services.auth.verifyPin(request),
+    canSendMail: async () => false,
+    handleRestore: async () => context.changes.emit({origin: 'device'}),
+  };
 }

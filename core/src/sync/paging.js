@@ -1,0 +1,34 @@
+import {sumBy} from '../collections.js';
+import {MAX_BATCH_BYTES} from './limits.js';
+
+const BYTES_PER_ROW = 300;
+
+/** Estimates the JSON size without serializing. A host stores it with each mutation. */
+export function estimateMutationBytes({rows}) {
+  return (
+    BYTES_PER_ROW +
+    sumBy(Object.values(rows), tableRows =>
+      sumBy(
+        tableRows,
+        row =>
+          BYTES_PER_ROW +
+          (row.dataUri ?? row.reportJson ?? row.cartJson ?? '').length,
+      ),
+    )
+  );
+}
+
+/** Returns the leading `headers` whose `byteCount` fits one page or batch, at least one. */
+export function takePage(headers) {
+  let byteCount = 0;
+  const endIndex = headers.findIndex((header, index) => {
+    byteCount += header.byteCount;
+    return index > 0 && byteCount > MAX_BATCH_BYTES;
+  });
+  return endIndex === -1 ? headers : headers.slice(0, endIndex);
+}
+
+/** The `syncedAt` of the first of a batch's mutations; each next one adds 1. */
+export function getFirstSyncedAt({lastSyncedAt, now}) {
+  return Math.max(now, lastSyncedAt + 1);
+}
