@@ -9,7 +9,9 @@ import {RefundScreen} from 'components/Refund/RefundScreen';
 import {InventoryScreen} from 'components/Inventory/InventoryScreen';
 import {SuppliersScreen} from 'components/Suppliers/SuppliersScreen';
 import {DeliveriesScreen} from 'components/Deliveries/DeliveriesScreen';
+import {ReceiveGoodsScreen} from 'components/Deliveries/ReceiveGoodsScreen';
 import {StockCountScreen} from 'components/StockCount/StockCountScreen';
+import {CountStockScreen} from 'components/StockCount/CountStockScreen';
 import {LabelsScreen} from 'components/Labels/LabelsScreen';
 import {CustomersScreen} from 'components/Customers/CustomersScreen';
 import {ShiftsScreen} from 'components/Shifts/ShiftsScreen';
@@ -30,7 +32,9 @@ export const SCREENS = {
   Inventory: InventoryScreen,
   Suppliers: SuppliersScreen,
   Deliveries: DeliveriesScreen,
+  ReceiveGoods: ReceiveGoodsScreen,
   StockCount: StockCountScreen,
+  CountStock: CountStockScreen,
   Labels: LabelsScreen,
   Customers: CustomersScreen,
   Shifts: ShiftsScreen,

@@ -121,12 +121,7 @@ export function FormDialog({
     <Dialog
       {...dialogProps}
       onClose={cancel}
-      notice={
-        <>
-          {summary}
-          <FormError form={form} />
-        </>
-      }
+      notice={<>{summary}<FormError form={form} /></>}
       actions={[
         ...extraActions,
         {title: t('common.cancel'), onPress: cancel},
