@@ -48,30 +48,15 @@ function sumTaxByRate(executor, shiftId) {
 
 function sumPayments(executor, shiftId) {
   return executor.query(
-    `SELECT kind, method, COALESCE(orders.status = 'trashed', 0) AS isTrashed,
-      SUM(amount) AS amount, SUM(rounding) AS rounding
+    `SELECT kind, method, SUM(amount) AS amount, SUM(rounding) AS rounding
     FROM payments LEFT JOIN orders ON orders.id = orderId
-    WHERE shiftId = ? GROUP BY kind, method, isTrashed`,
+    WHERE shiftId = ? AND (orderId IS NULL OR ${IS_COUNTED}) GROUP BY kind, method`,
     [shiftId],
   );
 }
 
-/** The net cash of orders paid in the shift and trashed with no cash movement of their own. */
-async function sumVoidedCash(executor, {id, mutationSequence}) {
-  const {amount} = await executor.queryOne(
-    `SELECT COALESCE(SUM(payments.amount), 0) AS amount ${FROM_SALES}
-    JOIN payments ON payments.orderId = orders.id AND method = 'cash'
-    WHERE settlements.shiftId = ? AND orders.status = 'trashed' AND orders.id NOT IN (
-      SELECT orderId FROM cashMovements WHERE mutationSequence >= ? AND orderId IS NOT NULL
-    )`,
-    [id, mutationSequence],
-  );
-  return amount;
-}
-
 /** Sums the rows of one element of listShifts. Call it inside `database.read`. */
-export async function sumShiftRows(executor, shift) {
-  const {id, mutationSequence} = shift;
+export async function sumShiftRows(executor, {id, mutationSequence}) {
   return {
     sales: await executor.queryOne(
       `SELECT COUNT(*) AS count, COALESCE(SUM(total), 0) AS total, COALESCE(SUM(discountTotal), 0) AS discountTotal
@@ -95,6 +80,5 @@ export async function sumShiftRows(executor, shift) {
     ),
     taxes: await sumTaxByRate(executor, id),
     payments: await sumPayments(executor, id),
-    voidedCash: await sumVoidedCash(executor, shift),
   };
 }

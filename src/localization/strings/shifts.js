@@ -57,7 +57,7 @@ export default {
     "trashedOrders": "Deleted orders",
     "noSales": "No-sale openings",
     "movements": "Paid in and out",
-    "trashReturn": "Cash returned for a deleted order",
+    "trashReturn": "Cash of a deleted order",
     "cashCount": "Cash count",
     "errors": {
       "noOpenShift": "Open a shift first.",
@@ -122,7 +122,7 @@ export default {
     "trashedOrders": "Gelöschte Verkäufe",
     "noSales": "Öffnungen ohne Verkauf",
     "movements": "Ein- und Auszahlungen",
-    "trashReturn": "Rückgabe für gelöschten Verkauf",
+    "trashReturn": "Bargeld eines gelöschten Verkaufs",
     "cashCount": "Zählung",
     "errors": {
       "noOpenShift": "Öffnen Sie zuerst eine Schicht.",
