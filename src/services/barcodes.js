@@ -19,8 +19,9 @@ function getFormat(value) {
   return (hasCheckDigit && RETAIL_FORMATS_BY_LENGTH[value.length]) || 'CODE128';
 }
 
+/** A longer code would print too narrow to scan. */
 export function isEncodableBarcode(value) {
-  return /^[ -~]+$/.test(value);
+  return /^[ -~]{1,30}$/.test(value);
 }
 
 /** Returns the bars of printable ASCII `value` as `{start, width}`, in modules. */

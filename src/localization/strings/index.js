@@ -13,6 +13,7 @@ import navigation from './navigation';
 import orders from './orders';
 import payment from './payment';
 import printers from './printers';
+import productEntry from './productEntry';
 import promotions from './promotions';
 import receipt from './receipt';
 import records from './records';
@@ -27,4 +28,4 @@ import suppliers from './suppliers';
 import sync from './sync';
 
 /** By feature: `{en, de}`. The `errors` of all features share one namespace, keyed by error code. */
-export const FEATURE_STRINGS = {backup, checkout, common, customers, deliveries, firstRun, importing, inventory, labels, login, mail, navigation, orders, payment, printers, promotions, receipt, records, register, reports, scanner, settings, shifts, staff, stockCounts, suppliers, sync};
+export const FEATURE_STRINGS = {backup, checkout, common, customers, deliveries, firstRun, importing, inventory, labels, login, mail, navigation, orders, payment, printers, productEntry, promotions, receipt, records, register, reports, scanner, settings, shifts, staff, stockCounts, suppliers, sync};
