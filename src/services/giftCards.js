@@ -7,21 +7,40 @@ import {
   positiveAmountField,
   TENDER_METHODS,
 } from '@tillwell/core';
-import {getGiftCardBalance} from 'database/repositories/promotions';
+import {
+  getGiftCardBalance,
+  listGiftCardEntries,
+  listGiftCards,
+} from 'database/repositories/promotions';
 import {findRowById} from 'database/rows';
 import {z} from 'zod';
-import {requireRow} from './records';
+import {requireEditableRecord} from './recordEdits';
 
 export const GIFT_CARD_FUNDING_METHODS = [
   ...TENDER_METHODS.filter(method => method !== 'gift_card'),
   'complimentary',
 ];
 
-const fundingSchema = z.object({
+// Without 0, O, 1 and I. Its 32 characters divide a byte evenly.
+const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+const CODE_LENGTH = 12;
+
+export const fundingSchema = z.object({
   amount: positiveAmountField,
   method: z.enum(GIFT_CARD_FUNDING_METHODS),
 });
-const issueSchema = fundingSchema.extend({code: codeField});
+export const issueSchema = fundingSchema.extend({code: codeField});
+
+/** Returns an unguessable code such as `K7QM-2XWD-9HTA`. */
+export function generateGiftCardCode(random) {
+  return Array.from(
+    random.getBytes(CODE_LENGTH),
+    byte => CODE_ALPHABET[byte % CODE_ALPHABET.length],
+  )
+    .join('')
+    .match(/.{4}/g)
+    .join('-');
+}
 
 /** Returns an active card with its `balance`, or throws. */
 export async function requireActiveGiftCard(executor, giftCardId) {
@@ -50,10 +69,29 @@ function createFundingRows(action, giftCardId, reason, {amount, method}) {
   };
 }
 
-export function createGiftCardsService({database, runAction}) {
+export function createGiftCardsService({database, runAction, authorize}) {
   return {
-    findGiftCardByCode: ({code}) =>
-      requireActiveGiftCard(database, getGiftCardId(code)),
+    /** For a cashier, who must know the code: only an owner may list them. */
+    async findGiftCardByCode({actorId, code}) {
+      await authorize(actorId, 'sell');
+      return requireActiveGiftCard(database, getGiftCardId(code));
+    },
+
+    async listGiftCards({actorId, ...filter}) {
+      await authorize(actorId, 'managePromotions');
+      return listGiftCards(database, filter);
+    },
+
+    async getGiftCard({actorId, id}) {
+      await authorize(actorId, 'managePromotions');
+      const giftCard = await requireEditableRecord(database, 'giftCards', id);
+      return {...giftCard, balance: await getGiftCardBalance(database, id)};
+    },
+
+    async listGiftCardEntries({actorId, ...filter}) {
+      await authorize(actorId, 'managePromotions');
+      return listGiftCardEntries(database, filter);
+    },
 
     issueGiftCard: ({actorId, ...values}) =>
       runAction({type: 'giftCard', actorId}, async action => {
@@ -90,7 +128,11 @@ export function createGiftCardsService({database, runAction}) {
 
     setGiftCardActive: ({actorId, id, active}) =>
       runAction({type: 'giftCard', actorId}, async action => {
-        const giftCard = await requireRow(action.transaction, 'giftCards', id);
+        const giftCard = await requireEditableRecord(
+          action.transaction,
+          'giftCards',
+          id,
+        );
         await action.saveMutation({
           giftCards: [action.createVersion(giftCard, {active})],
         });

@@ -15,7 +15,7 @@ import {
 } from 'database/repositories/products';
 import {findRowById} from 'database/rows';
 import {z} from 'zod';
-import {requireRow} from './records';
+import {pickEditableValues, requireEditableRecord} from './recordEdits';
 import {createStockSettingMoves} from './stockSettings';
 
 const stockSchema = z.object({stock: stockField});
@@ -52,12 +52,36 @@ async function assertUniqueCodes({transaction, device}, product, previous) {
   }
 }
 
+async function findActiveProductsByCode(executor, locationId, code) {
+  for (const findProducts of [findProductsByBarcode, findProductsBySku]) {
+    const matches = (await findProducts(executor, locationId, code)).filter(
+      isActiveRecord,
+    );
+    if (matches.length > 0) {
+      return matches;
+    }
+  }
+  return [];
+}
+
+function createStockMoves(action, productId, stock) {
+  if (stock === undefined) {
+    return [];
+  }
+  const countedQuantity = parseOrThrow(stockSchema, {stock}).stock;
+  return createStockSettingMoves(
+    action,
+    [{productId, countedQuantity}],
+    'adjust',
+  );
+}
+
 /** Products carry `stock` at this device's location, and `cost` only for roles that may see it. */
 export function createProductsService({database, runAction, authorize}) {
-  async function readProducts(actorId, findProducts) {
+  async function readProducts(actorId, findProducts, criteria) {
     const actor = await authorize(actorId, 'sell');
     const {locationId} = await getDevice(database);
-    const products = await findProducts(locationId);
+    const products = await findProducts(database, locationId, criteria);
     return hasPermission(actor.role, 'viewCosts')
       ? products
       : products.map(({cost, ...product}) => product);
@@ -65,68 +89,54 @@ export function createProductsService({database, runAction, authorize}) {
 
   return {
     searchProducts: ({actorId, ...filter}) =>
-      readProducts(actorId, locationId =>
-        searchProducts(database, locationId, filter),
-      ),
+      readProducts(actorId, searchProducts, filter),
 
     getProductsByIds: ({actorId, ids}) =>
-      readProducts(actorId, locationId =>
-        findProductsByIds(database, locationId, ids),
-      ),
+      readProducts(actorId, findProductsByIds, ids),
+
+    async getProduct({actorId, id}) {
+      const [product] = await readProducts(actorId, findProductsByIds, [id]);
+      if (!product) {
+        throw new DomainError('notFound', `No product has id ${id}`);
+      }
+      return product;
+    },
 
     /** Matches a scanned `code` against barcodes, or else SKUs. */
-    findProductsByCode: ({actorId, code}) =>
-      readProducts(actorId, async locationId => {
-        for (const findProducts of code.trim()
-          ? [findProductsByBarcode, findProductsBySku]
-          : []) {
-          const matches = (
-            await findProducts(database, locationId, code.trim())
-          ).filter(isActiveRecord);
-          if (matches.length > 0) {
-            return matches;
-          }
-        }
-        return [];
-      }),
+    async findProductsByCode({actorId, code}) {
+      // A product without a barcode stores an empty one, which must not match.
+      return code.trim()
+        ? readProducts(actorId, findActiveProductsByCode, code.trim())
+        : [];
+    },
 
-    async getPhotoUri({photoId}) {
-      return (
-        (await findRowById(database, 'productPhotos', photoId))?.dataUri ?? null
-      );
+    async getPhotoUri({actorId, photoId}) {
+      await authorize(actorId, 'sell');
+      const photo = await findRowById(database, 'productPhotos', photoId);
+      return photo?.dataUri ?? null;
     },
 
     /** Pass `stock` only when the user changed it, and `photoUri` only for a new photo. Returns the id. */
-    saveProduct: ({actorId, id, values, stock, photoUri}) =>
+    saveProduct: ({actorId, id, values = {}, stock, photoUri}) =>
       runAction({type: 'product', actorId}, async action => {
         const previous = id
-          ? await requireRow(action.transaction, 'products', id)
+          ? await requireEditableRecord(action.transaction, 'products', id)
           : null;
-        const productPhotos = photoUri
-          ? [{id: action.createId(), dataUri: photoUri}]
-          : [];
-        const changes = photoUri
-          ? {...values, photoId: productPhotos[0].id}
-          : values;
+        const photo = photoUri
+          ? {id: action.createId(), dataUri: photoUri}
+          : null;
         const product = parseOrThrow(
           RECORD_SCHEMAS.products,
-          action.createVersion(previous, changes),
+          action.createVersion(previous, {
+            ...pickEditableValues('products', values),
+            ...(photo && {photoId: photo.id}),
+          }),
         );
         await assertUniqueCodes(action, product, previous);
-
-        const counts =
-          stock === undefined
-            ? []
-            : [
-                {
-                  productId: product.id,
-                  countedQuantity: parseOrThrow(stockSchema, {stock}).stock,
-                },
-              ];
         await action.saveMutation({
           products: [product],
-          productPhotos,
-          stockMoves: await createStockSettingMoves(action, counts, 'adjust'),
+          productPhotos: photo ? [photo] : [],
+          stockMoves: await createStockMoves(action, product.id, stock),
         });
         return product.id;
       }),

@@ -1,28 +1,10 @@
-import {
-  DomainError,
-  getPromoCodeId,
-  hasActiveOwner,
-  parseOrThrow,
-  pinField,
-} from '@tillwell/core';
+import {DomainError, parseOrThrow, RECORD_SCHEMAS} from '@tillwell/core';
 import {isRecordInUse, listRecords} from 'database/repositories/records';
 import {findRowById} from 'database/rows';
-import {z} from 'zod';
-import {hashPin} from './pins';
+import {pickEditableValues, requireEditableRecord} from './recordEdits';
+import {getTableDefinition} from './recordTables';
 
-const pinSchema = z.object({pin: pinField});
-
-const MUTATION_TYPE_BY_TABLE = {
-  categories: 'category',
-  customers: 'customer',
-  discounts: 'discount',
-  locations: 'location',
-  products: 'product',
-  promoCodes: 'promoCode',
-  suppliers: 'supplier',
-  users: 'user',
-};
-
+/** Returns the row, archived and deleted ones included, or throws. */
 export async function requireRow(executor, table, id) {
   const row = await findRowById(executor, table, id);
   if (!row) {
@@ -34,101 +16,88 @@ export async function requireRow(executor, table, id) {
   return row;
 }
 
-/** Rules that a new version of a record must pass, by table. */
-const RECORD_GUARDS = {
-  async users({transaction}, user) {
-    const otherUsers = (await listRecords(transaction, 'users')).filter(
-      ({id}) => id !== user.id,
-    );
-    if (!hasActiveOwner([...otherUsers, {deletedAt: null, ...user}])) {
-      throw new DomainError('lastOwner', `User ${user.id} is the last owner`, {
-        field: 'role',
-      });
-    }
-  },
-  locations({device}, location) {
-    if (
-      location.id === device.locationId &&
-      (location.archived || location.deletedAt)
-    ) {
-      throw new DomainError(
-        'currentLocation',
-        `Location ${location.id} is this device's location`,
-      );
-    }
-  },
-  async promoCodes({transaction}, promoCode, previous) {
-    if (previous && previous.code !== promoCode.code) {
-      throw new DomainError(
-        'codeLocked',
-        `Code ${previous.code} cannot be edited`,
-        {field: 'code'},
-      );
-    }
-    if (
-      !previous &&
-      (await findRowById(transaction, 'promoCodes', promoCode.id))
-    ) {
-      throw new DomainError(
-        'duplicateCode',
-        `Code ${promoCode.code} exists already`,
-        {field: 'code'},
-      );
-    }
-  },
-};
-
 function omitPinHash({pinHash, ...record}) {
   return record;
 }
 
 /** List, save, remove and restore for the plain mutable records. */
-export function createRecordsService({database, platform, runAction}) {
-  /** `getChanges(action)` returns the fields to write; a missing `id` creates a record. */
-  function writeRecord({actorId, table, id}, getChanges) {
-    const type =
-      table === 'customers' && !id
-        ? 'newCustomer'
-        : MUTATION_TYPE_BY_TABLE[table];
-    return runAction({type, actorId}, async action => {
-      const previous = id
-        ? await requireRow(action.transaction, table, id)
-        : null;
-      const record = action.createVersion(previous, await getChanges(action));
-      await RECORD_GUARDS[table]?.(action, record, previous);
-      await action.saveMutation({[table]: [record]});
-      return omitPinHash(
-        await findRowById(action.transaction, table, record.id),
-      );
-    });
-  }
+export function createRecordsService({
+  database,
+  platform,
+  runAction,
+  authorize,
+}) {
+  const authorizeRead = (actorId, table) =>
+    authorize(actorId, getTableDefinition(table).readPermission);
 
-  function getDerivedValues({table, id, values}) {
-    if (table === 'users' && (values.pin || !id)) {
-      const {pin} = parseOrThrow(pinSchema, values);
-      return {pinHash: hashPin(pin, platform.random)};
-    }
-    return table === 'promoCodes' && !id
-      ? {id: getPromoCodeId(values.code)}
-      : {};
+  /** `getChanges(action)` returns the fields to write; a missing `id` creates a record. */
+  async function writeRecord({actorId, table, id}, getChanges) {
+    const {
+      mutationType,
+      creationType = mutationType,
+      assertVersion,
+    } = getTableDefinition(table);
+    return runAction(
+      {type: id ? mutationType : creationType, actorId},
+      async action => {
+        const previous = id
+          ? await requireEditableRecord(action.transaction, table, id)
+          : null;
+        const record = parseOrThrow(
+          RECORD_SCHEMAS[table],
+          action.createVersion(previous, await getChanges(action)),
+        );
+        await assertVersion?.(action, record, previous);
+        await action.saveMutation({[table]: [record]});
+        return omitPinHash(record);
+      },
+    );
   }
 
   return {
-    async listRecords({table, ...filter}) {
+    async listRecords({actorId, table, ...filter}) {
+      await authorizeRead(actorId, table);
       return (await listRecords(database, table, filter)).map(omitPinHash);
     },
 
-    async getRecord({table, id}) {
+    async getRecord({actorId, table, id}) {
+      await authorizeRead(actorId, table);
       return omitPinHash(await requireRow(database, table, id));
     },
 
-    isRecordInUse: ({table, id}) => isRecordInUse(database, table, id),
+    /** Writes `values` over the record `id`, or creates one. Returns the record. */
+    async saveRecord({values, ...request}) {
+      const {table, id} = request;
+      const {deriveValues, hasOwnSave} = getTableDefinition(table);
+      if (hasOwnSave) {
+        throw new Error(`Table "${table}" is saved through its own service`);
+      }
+      return writeRecord(request, async ({transaction}) => ({
+        ...pickEditableValues(table, values),
+        ...(await deriveValues?.({
+          values,
+          isNew: !id,
+          transaction,
+          random: platform.random,
+        })),
+      }));
+    },
 
-    saveRecord: request =>
-      writeRecord(request, () => ({
-        ...request.values,
-        ...getDerivedValues(request),
-      })),
+    /** Returns 'archive' or 'delete', whichever removeRecord would do, or throws its refusal. */
+    async previewRemoval({actorId, table, id}) {
+      const {mutationType, assertVersion} = getTableDefinition(table);
+      return runAction({type: mutationType, actorId}, async action => {
+        const record = await requireEditableRecord(
+          action.transaction,
+          table,
+          id,
+        );
+        await assertVersion?.(action, {...record, archived: true}, record);
+        return (await isRecordInUse(action.transaction, table, id))
+          ? 'archive'
+          : 'delete';
+      });
+    },
 
     /** Archives a record that is in use and deletes any other. */
     removeRecord: request =>

@@ -1,5 +1,6 @@
 import {
   DomainError,
+  getCurrencyExponent,
   isActiveRecord,
   parseOrThrow,
   setupSchema,
@@ -10,9 +11,32 @@ import {
   hasMoneyRows,
   updateDevice,
 } from 'database/repositories/device';
+import {hasPricedRecords} from 'database/repositories/products';
 import {findRowById} from 'database/rows';
 import {createAction} from './actions';
 import {hashPin} from './pins';
+import {pickEditableValues} from './recordEdits';
+
+async function assertCurrencyCanChange({transaction, store}, currency) {
+  if (await hasMoneyRows(transaction)) {
+    throw new DomainError(
+      'currencyLocked',
+      'currency cannot change once an order or gift card exists',
+      {field: 'currency'},
+    );
+  }
+  // Prices are stored in minor units, so 10.00 USD would become 1,000 JPY.
+  if (
+    getCurrencyExponent(currency) !== getCurrencyExponent(store.currency) &&
+    (await hasPricedRecords(transaction))
+  ) {
+    throw new DomainError(
+      'currencyDecimalsDiffer',
+      `currency ${currency} has another exponent than the stored prices in ${store.currency}`,
+      {field: 'currency'},
+    );
+  }
+}
 
 export function createShopService(context) {
   const {database, platform, preferences, runAction} = context;
@@ -73,16 +97,12 @@ export function createShopService(context) {
 
     updateStore: ({actorId, values}) =>
       runAction({type: 'store', actorId}, async action => {
-        const store = action.createVersion(action.store, values);
-        if (
-          store.currency !== action.store.currency &&
-          (await hasMoneyRows(action.transaction))
-        ) {
-          throw new DomainError(
-            'currencyLocked',
-            'currency cannot change once an order or gift card exists',
-            {field: 'currency'},
-          );
+        const store = action.createVersion(
+          action.store,
+          pickEditableValues('stores', values),
+        );
+        if (store.currency !== action.store.currency) {
+          await assertCurrencyCanChange(action, store.currency);
         }
         await action.saveMutation({stores: [store]});
       }),

@@ -22,6 +22,7 @@ export async function searchProducts(
   {
     search,
     categoryId,
+    supplierId,
     isLowStock,
     isArchived = false,
     sort = 'name',
@@ -32,6 +33,7 @@ export async function searchProducts(
   const where = joinConditions([
     ['archived = ? AND deletedAt IS NULL', isArchived],
     categoryId && ['categoryId = ?', categoryId],
+    supplierId && ['supplierId = ?', supplierId],
     ...getSearchConditions('products', search),
     isLowStock && ['COALESCE(stockLevels.quantity, 0) <= reorderLevel'],
   ]);
@@ -69,4 +71,12 @@ export function findProductsByBarcode(executor, locationId, barcode) {
 
 export function findProductsBySku(executor, locationId, sku) {
   return findProducts(executor, locationId, 'sku COLLATE NOCASE', [sku]);
+}
+
+export async function hasPricedRecords(executor) {
+  const {hasRows} = await executor.queryOne(
+    `SELECT EXISTS (SELECT 1 FROM products WHERE deletedAt IS NULL)
+      OR EXISTS (SELECT 1 FROM discounts WHERE kind = 'amount' AND deletedAt IS NULL) AS hasRows`,
+  );
+  return Boolean(hasRows);
 }

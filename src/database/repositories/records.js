@@ -28,6 +28,7 @@ const USAGE_SOURCES = {
     "stockMoves WHERE productId = ? AND (orderId IS NOT NULL OR reason IN ('delivery', 'count'))",
     "orders JOIN orderLines ON orderId = orders.id WHERE status = 'invoice' AND productId = ?",
   ],
+  categories: ['products WHERE categoryId = ? AND deletedAt IS NULL'],
   customers: ['orders WHERE customerId = ?'],
   suppliers: [
     'products WHERE supplierId = ? AND deletedAt IS NULL',
@@ -43,11 +44,10 @@ const USAGE_SOURCES = {
   ].map(table => `${table} WHERE locationId = ?`),
   discounts: ['promoCodes WHERE discountId = ? AND deletedAt IS NULL'],
   promoCodes: ['orders WHERE promoCodeId = ?'],
-  giftCards: ['giftCardEntries WHERE giftCardId = ?'],
 };
 
 export async function isRecordInUse(executor, table, id) {
-  for (const source of USAGE_SOURCES[table] ?? []) {
+  for (const source of USAGE_SOURCES[table]) {
     if (
       await executor.queryOne(`SELECT 1 AS isUsed FROM ${source} LIMIT 1`, [id])
     ) {

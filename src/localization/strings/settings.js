@@ -91,6 +91,10 @@ export default {
       'Tillwell is not a certified fiscal register. Check what your country requires; Germany, for example, requires a TSE security module.',
     cardNotice:
       'Tillwell records card payments from your own terminal. It never sees or stores card data.',
+    errors: {
+      currencyDecimalsDiffer:
+        'This currency has a different number of decimals, so your prices would be wrong. Delete your products and fixed discounts first.',
+    },
   },
   de: {
     title: 'Optionen',
@@ -184,5 +188,9 @@ export default {
       'Tillwell ist keine zertifizierte Fiskalkasse. Prüfen Sie die Vorschriften Ihres Landes; Deutschland etwa verlangt eine technische Sicherheitseinrichtung (TSE).',
     cardNotice:
       'Tillwell erfasst Kartenzahlungen Ihres eigenen Terminals. Kartendaten werden weder gelesen noch gespeichert.',
+    errors: {
+      currencyDecimalsDiffer:
+        'Diese Währung hat eine andere Zahl von Nachkommastellen, Ihre Preise wären also falsch. Löschen Sie zuerst Ihre Artikel und festen Rabatte.',
+    },
   },
 };

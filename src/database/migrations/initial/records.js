@@ -102,6 +102,7 @@ export const RECORD_STATEMENTS = [
     issuedAt INTEGER NOT NULL,
     active INTEGER NOT NULL`,
   ),
+  'CREATE INDEX giftCardsByIssue ON giftCards (issuedAt)',
   ...defineRecordTable(
     'parkedSales',
     `name TEXT NOT NULL,
