@@ -1,4 +1,68 @@
-// PLACEHOLDER
-export function createImportingService() {
-  return {};
+import {DomainError, splitIntoChunks} from '@tillwell/core';
+import {getDevice} from 'database/repositories/device';
+import {findRowById} from 'database/rows';
+import {createTaskQueue} from '../createTaskQueue';
+import {matchColumns} from './matchColumns';
+import {planImport} from './planImport';
+import {assertFileSize, readTable} from './readTable';
+import {loadReferenceIds, saveWrites} from './writeImport';
+
+/** A sale waits for at most one transaction of this many rows. */
+const ROWS_PER_TRANSACTION = 250;
+const SAMPLE_ROW_COUNT = 5;
+
+export function createImportingService(context) {
+  const {database, platform, authorize, runAction} = context;
+  // A second import plans only after the first has written, so it adds no duplicates.
+  const enqueue = createTaskQueue();
+
+  async function savePlan({actorId, table: {kind}, onProgress}, {writes}) {
+    const referenceIds = await loadReferenceIds(database);
+    let savedCount = 0;
+    for (const chunk of splitIntoChunks(writes, ROWS_PER_TRANSACTION)) {
+      try {
+        await runAction({type: 'import', actorId}, action =>
+          saveWrites(action, {kind, writes: chunk, referenceIds}),
+        );
+      } catch (error) {
+        throw savedCount === 0
+          ? error
+          : new DomainError(
+              'importInterrupted',
+              `Import stopped after ${savedCount} rows: ${error.message}`,
+              {savedCount},
+            );
+      }
+      savedCount += chunk.length;
+      onProgress?.(savedCount / writes.length);
+    }
+  }
+
+  return {
+    /** Returns the file's `table` and its matched `columns`, which the other methods take. */
+    async openFile({actorId, kind, file}) {
+      await authorize(actorId, 'transferData');
+      assertFileSize(await platform.files.getSize(file.path));
+      const table = readTable(await platform.files.readBytes(file.path), kind);
+      const {locationId} = await getDevice(database);
+      const location = await findRowById(database, 'locations', locationId);
+      return {table, columns: matchColumns(kind, table.headers, location.name)};
+    },
+
+    /** Returns what `importRows` would, with `sampleRows`, and writes nothing. */
+    async previewImport(request) {
+      await authorize(request.actorId, 'transferData');
+      const {summary, rows} = await planImport(database, request);
+      return {...summary, sampleRows: rows.slice(0, SAMPLE_ROW_COUNT)};
+    },
+
+    /** Returns `{newCount, updatedCount, unchangedCount, errors}`. `onProgress` receives 0 to 1. */
+    importRows: request =>
+      enqueue(async () => {
+        await authorize(request.actorId, 'transferData');
+        const plan = await planImport(database, request);
+        await savePlan(request, plan);
+        return plan.summary;
+      }),
+  };
 }

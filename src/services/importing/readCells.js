@@ -1,0 +1,127 @@
+import {
+  MAX_AMOUNT,
+  MAX_STOCK,
+  PERCENT_DECIMALS,
+  RECORD_INPUT_SCHEMAS,
+} from '@tillwell/core';
+import {findDecimalSeparator, parseNumber} from './parseNumber';
+
+/** The reason why a row is skipped. `code` selects the text under `importing.rowErrors`. */
+export class RowError {
+  constructor(code, field, value = '') {
+    this.code = code;
+    this.details = {field, value: value.slice(0, 60)};
+  }
+}
+
+const MONEY_FIELDS = ['price', 'locationPrice', 'cost'];
+const NUMBER_FIELDS = [...MONEY_FIELDS, 'stock', 'reorderLevel', 'taxRate'];
+const PERCENT_SCALE = 10 ** PERCENT_DECIMALS;
+const TRUE_PATTERN = /^(y|yes|true|t|1|x|j|ja|wahr|taxable)$/i;
+const FALSE_PATTERN = /^(n|no|false|f|0|nein|falsch|none|shipping)$/i;
+/** What spreadsheets and databases write for no number or code; `parent` is WooCommerce's. */
+const MISSING_VALUE_PATTERN = /^(|[-–—]|#?n\/?a|null|none|nan|\\n|parent)$/i;
+
+/** Returns the decimal separator on which all numbers of the file agree, or null. */
+function findFileDecimalSeparator(rows, columns, exponent) {
+  const separators = new Set();
+  for (const field of NUMBER_FIELDS.filter(name => name in columns)) {
+    for (const {cells} of rows) {
+      const text = cells?.[columns[field]]?.trim() ?? '';
+      // Three final digits are decimals in dinars, and thousands in yen.
+      const [, separator] = /([.,])\d{3}\D*$/.exec(text) ?? [];
+      const impliedSeparator =
+        separator && MONEY_FIELDS.includes(field)
+          ? {3: separator, 0: separator === '.' ? ',' : '.'}[exponent]
+          : null;
+      separators.add(findDecimalSeparator(text) ?? impliedSeparator ?? null);
+    }
+  }
+  separators.delete(null);
+  return separators.size === 1 ? [...separators][0] : null;
+}
+
+/** Removes the apostrophe that keeps a spreadsheet from running text as a formula. */
+export function unescapeText(cell) {
+  return cell
+    .trim()
+    .replace(/^'(?='*[=+\-@\t\r])/, '')
+    .normalize('NFC');
+}
+
+/** For an SKU, a barcode or a phone number, which spreadsheets treat as a number. */
+export function readCode(text, field) {
+  if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) {
+    throw new RowError('damagedCode', field, text);
+  }
+  return MISSING_VALUE_PATTERN.test(text)
+    ? undefined
+    : text.replace(/^'(?=\d)/, '').replace(/^="(.*)"$/, '$1');
+}
+
+export function readBoolean(text, field) {
+  if (text && !TRUE_PATTERN.test(text) && !FALSE_PATTERN.test(text)) {
+    throw new RowError('notBoolean', field, text);
+  }
+  return text ? TRUE_PATTERN.test(text) : undefined;
+}
+
+/** Returns parsers that take `(text, field)` and give undefined for an empty cell. */
+export function createNumberReaders({rows}, columns, currencyExponent) {
+  const decimalSeparator = findFileDecimalSeparator(
+    rows,
+    columns,
+    currencyExponent,
+  );
+
+  function createReader({min = 0, max, exponent = 0, scale = 1, ...options}) {
+    return (text = '', field) => {
+      if (MISSING_VALUE_PATTERN.test(text)) {
+        return undefined;
+      }
+      const {value, errorCode} = parseNumber(text, {
+        exponent,
+        decimalSeparator,
+        ...options,
+      });
+      if (errorCode || value < min || value > max) {
+        throw new RowError(errorCode ?? 'outOfRange', field, text);
+      }
+      return value / scale;
+    };
+  }
+
+  const moneyOptions = {max: MAX_AMOUNT, exponent: currencyExponent};
+  return {
+    readPrice: createReader(moneyOptions),
+    // Other systems keep average costs with more decimals than the currency has.
+    readCost: createReader({...moneyOptions, canRound: true}),
+    readStock: createReader({min: -MAX_STOCK, max: MAX_STOCK}),
+    readCount: createReader({max: MAX_STOCK}),
+    readPercent: createReader({
+      max: 100 * PERCENT_SCALE,
+      exponent: PERCENT_DECIMALS,
+      scale: PERCENT_SCALE,
+    }),
+  };
+}
+
+/** Checks the texts of `values` by the rules of the forms, and drops empty values. */
+export function validateValues(kind, values) {
+  const {shape} = RECORD_INPUT_SCHEMAS[kind];
+  const validValues = {};
+  for (const [field, value] of Object.entries(values)) {
+    if (value && typeof value === 'string') {
+      // A category or supplier is given by its name.
+      const {error} = (shape[field] ?? shape.name).safeParse(value);
+      if (error || value.includes('\ufffd')) {
+        const code = error?.issues[0].message ?? 'invalidCharacter';
+        throw new RowError(code, field, value);
+      }
+    }
+    if (value !== undefined && value !== '') {
+      validValues[field] = value;
+    }
+  }
+  return validValues;
+}
