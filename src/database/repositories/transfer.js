@@ -1,4 +1,4 @@
-import {LEDGER_TABLES, RECORD_TABLES} from '@tillwell/core';
+import {RECORD_TABLES} from '@tillwell/core';
 import {decodeRow, getColumnList} from '../rows';
 
 const PAGE_SIZE = 1000;
@@ -68,14 +68,13 @@ export function findNamedRecords(executor, table) {
 }
 
 /** Returns the number of rows that are not deleted, by table. */
-export async function countRows(
-  executor,
-  tables = [...RECORD_TABLES, ...LEDGER_TABLES],
-) {
+export async function countRows(executor, tables) {
   const counts = {};
   for (const table of tables) {
     const {rowCount} = await executor.queryOne(
-      `SELECT COUNT(*) AS rowCount FROM ${table} WHERE ${getLiveCondition(table)}`,
+      `SELECT COUNT(*) AS rowCount FROM ${table} WHERE ${getLiveCondition(
+        table,
+      )}`,
     );
     counts[table] = rowCount;
   }

@@ -12,8 +12,9 @@ function isUnchanged(record, field, value) {
 
 /** Returns the values that differ from `record`, which is undefined for a new one. */
 function getChanges({id, ...values}, record, store) {
-  // A product at the store's rate follows the store, unless it has that rate as its own.
-  if (values.taxRate === store.taxRate && record?.taxRate !== store.taxRate) {
+  // Other systems list the store's rate on every product; here such a product follows the store.
+  const hasOwnRate = Boolean(id) || record?.taxRate === store.taxRate;
+  if (values.taxRate === store.taxRate && !hasOwnRate) {
     values.taxRate = null;
   }
   return Object.fromEntries(
@@ -46,7 +47,11 @@ export async function planImport(database, {table, columns}) {
     const record = recordsByRow.get(row);
     const changes = getChanges(row.values, record, store);
     if (!record && !changes.name) {
-      errors.push({lineNumber: row.lineNumber, code: 'unknownCode', details: {}});
+      errors.push({
+        lineNumber: row.lineNumber,
+        code: 'unknownCode',
+        details: {},
+      });
     } else if (Object.keys(changes).length > 0) {
       writes.push({recordId: record?.id ?? null, changes});
     } else {

@@ -4,6 +4,7 @@ import {
   PERCENT_DECIMALS,
   RECORD_INPUT_SCHEMAS,
 } from '@tillwell/core';
+import {unescapeCsvText} from '../documents/csv';
 import {findDecimalSeparator, parseNumber} from './parseNumber';
 
 /** The reason why a row is skipped. `code` selects the text under `importing.rowErrors`. */
@@ -41,12 +42,9 @@ function findFileDecimalSeparator(rows, columns, exponent) {
   return separators.size === 1 ? [...separators][0] : null;
 }
 
-/** Removes the apostrophe that keeps a spreadsheet from running text as a formula. */
+/** Removes outer spaces, and the apostrophe that marks a cell as text. */
 export function unescapeText(cell) {
-  return cell
-    .trim()
-    .replace(/^'(?='*[=+\-@\t\r])/, '')
-    .normalize('NFC');
+  return unescapeCsvText(cell.trim()).trim().normalize('NFC');
 }
 
 /** For an SKU, a barcode or a phone number, which spreadsheets treat as a number. */
@@ -56,7 +54,7 @@ export function readCode(text, field) {
   }
   return MISSING_VALUE_PATTERN.test(text)
     ? undefined
-    : text.replace(/^'(?=\d)/, '').replace(/^="(.*)"$/, '$1');
+    : text.replace(/^="(.*)"$/, '$1');
 }
 
 export function readBoolean(text, field) {
