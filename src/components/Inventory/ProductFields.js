@@ -8,13 +8,13 @@ import {
   SwitchField,
 } from 'common/forms';
 import {CodeField} from 'components/Records/CodeField';
+import {RecordSelectField} from 'components/Records/RecordSelectField';
 import {SupplierFormDialog} from 'components/Suppliers/SupplierFormDialog';
 import {usePermission, useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import {useWatch} from 'react-hook-form';
 import {CategoryFormDialog} from './CategoryFormDialog';
 import {TAX_MODES} from './productForm';
-import {RecordSelectField} from './RecordSelectField';
 
 export function PriceFields({form}) {
   const {t} = useLocalization();

@@ -19,6 +19,7 @@ export default {
       'If you delete something that is in use, it is kept here and can be restored.',
     missingTitle: 'This entry was deleted',
     scan: 'Scan',
+    new: 'New',
   },
   de: {
     address: 'Adresse',
@@ -42,5 +43,6 @@ export default {
       'Wenn Sie etwas löschen, das verwendet wird, bleibt es hier und lässt sich wiederherstellen.',
     missingTitle: 'Dieser Eintrag wurde gelöscht',
     scan: 'Scannen',
+    new: 'Neu',
   },
 };

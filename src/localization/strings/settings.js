@@ -4,7 +4,7 @@ export default {
     groups: {
       shop: 'Your shop',
       device: 'This register',
-      data: 'Data',
+      data: 'Data and app',
     },
     sections: {
       shop: 'Shop details',
@@ -51,21 +51,11 @@ export default {
     paperSizeHint: 'For invoices, reports and labels.',
     appearanceHint: 'Changes apply at once, on all your registers.',
     accentColor: 'Accent colour',
-    accents: {
-      orange: 'Orange',
-      red: 'Red',
-      pink: 'Pink',
-      purple: 'Purple',
-      blue: 'Blue',
-      teal: 'Teal',
-      green: 'Green',
-      brown: 'Brown',
-    },
     customColor: 'Your own colour',
     customColorHint:
       'A colour code such as #F2522E. Pale colours are darkened so that text stays readable.',
     font: 'Font',
-    fontSample: 'Fresh bread {price}',
+    fontSample: 'Fresh bread, 0123456789',
     fontSize: 'Text size',
     fontSizes: {
       small: 'Small',
@@ -74,10 +64,6 @@ export default {
     },
     language: 'Interface language',
     languageHint: 'For this register only. Receipts have their own language.',
-    languages: {
-      en: 'English',
-      de: 'Deutsch',
-    },
     autoLock: 'Lock when idle',
     autoLockHint:
       'The register returns to the PIN screen. The current sale is kept.',
@@ -101,7 +87,7 @@ export default {
     groups: {
       shop: 'Ihr Geschäft',
       device: 'Diese Kasse',
-      data: 'Daten',
+      data: 'Daten und App',
     },
     sections: {
       shop: 'Geschäftsdaten',
@@ -148,21 +134,11 @@ export default {
     paperSizeHint: 'Für Rechnungen, Berichte und Etiketten.',
     appearanceHint: 'Änderungen gelten sofort, auf allen Ihren Kassen.',
     accentColor: 'Akzentfarbe',
-    accents: {
-      orange: 'Orange',
-      red: 'Rot',
-      pink: 'Pink',
-      purple: 'Lila',
-      blue: 'Blau',
-      teal: 'Türkis',
-      green: 'Grün',
-      brown: 'Braun',
-    },
     customColor: 'Eigene Farbe',
     customColorHint:
       'Ein Farbcode wie #F2522E. Helle Farben werden abgedunkelt, damit die Schrift lesbar bleibt.',
     font: 'Schriftart',
-    fontSample: 'Frisches Brot {price}',
+    fontSample: 'Frisches Brot, 0123456789',
     fontSize: 'Schriftgröße',
     fontSizes: {
       small: 'Klein',
@@ -171,10 +147,6 @@ export default {
     },
     language: 'Sprache der App',
     languageHint: 'Gilt nur für diese Kasse. Belege haben ihre eigene Sprache.',
-    languages: {
-      en: 'English',
-      de: 'Deutsch',
-    },
     autoLock: 'Bei Inaktivität sperren',
     autoLockHint:
       'Die Kasse kehrt zur PIN-Eingabe zurück. Der laufende Verkauf bleibt erhalten.',

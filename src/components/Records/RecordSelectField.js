@@ -1,23 +1,28 @@
 import {IconButton} from 'common/Button';
 import {useDialogs} from 'common/dialogs/context';
-import {SelectField} from 'common/forms';
+import {FieldFrame, SelectField} from 'common/forms';
 import {Column, Row} from 'common/Stack';
 import {useServiceQuery} from 'hooks/useService';
+import {useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import Plus from 'lucide-react-native/icons/plus';
 
 /** Chooses a record of `table` or none. With `AddDialog`, a button creates and chooses one. */
 export function RecordSelectField({
   table,
-  actorId,
+  actorId: approverId,
   noneLabel,
   addLabel,
   AddDialog,
   value,
-  ...fieldProps
+  label,
+  error,
+  onChange,
 }) {
   const {t} = useLocalization();
   const {openDialog} = useDialogs();
+  const {user} = useShop();
+  const actorId = approverId ?? user.id;
   const {data: records = []} = useServiceQuery('records', 'listRecords', {
     actorId,
     table,
@@ -40,22 +45,28 @@ export function RecordSelectField({
   async function addRecord() {
     const record = await openDialog(AddDialog, {actorId});
     if (record) {
-      fieldProps.onChange(record.id);
+      onChange(record.id);
     }
   }
 
   return (
-    <Row align="flex-end">
-      <Column isFlexible>
-        <SelectField
-          options={options}
-          value={options.some(option => option.value === value) ? value : null}
-          {...fieldProps}
-        />
-      </Column>
-      {AddDialog && (
-        <IconButton icon={Plus} label={addLabel} onPress={addRecord} />
-      )}
-    </Row>
+    <FieldFrame label={label} error={error}>
+      <Row>
+        <Column isFlexible>
+          <SelectField
+            isLabelHidden
+            label={label}
+            options={options}
+            value={
+              options.some(option => option.value === value) ? value : null
+            }
+            onChange={onChange}
+          />
+        </Column>
+        {AddDialog && (
+          <IconButton icon={Plus} label={addLabel} onPress={addRecord} />
+        )}
+      </Row>
+    </FieldFrame>
   );
 }

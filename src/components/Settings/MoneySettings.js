@@ -1,0 +1,87 @@
+import {Divider} from 'common/Card';
+import {
+  ChoiceField,
+  FieldRow,
+  FormField,
+  PercentField,
+  SelectField,
+  SwitchField,
+} from 'common/forms';
+import {useLocalization} from 'localization';
+import {createLocalizer} from 'localization/createLocalizer';
+import {getCurrencyOptions} from 'localization/currencies';
+import {useWatch} from 'react-hook-form';
+import {getCashIncrements} from './cashIncrements';
+import {StoreFormCard, useStoreForm} from './StoreForm';
+
+export function MoneySettings() {
+  const {t, language} = useLocalization();
+  const form = useStoreForm();
+  const currency = useWatch({control: form.control, name: 'currency'});
+  const {formatMoney} = createLocalizer({language, currency});
+
+  function changeCurrency(nextCurrency) {
+    form.setValue('currency', nextCurrency, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+    if (
+      !getCashIncrements(nextCurrency).includes(form.getValues('cashIncrement'))
+    ) {
+      form.setValue('cashIncrement', 0, {shouldDirty: true});
+    }
+  }
+
+  return (
+    <StoreFormCard form={form}>
+      <FieldRow>
+        <FormField
+          form={form}
+          name="currency"
+          component={SelectField}
+          label={t('settings.currency')}
+          hint={t('settings.currencyHint')}
+          options={getCurrencyOptions(language)}
+          onChange={changeCurrency}
+        />
+        <FormField
+          form={form}
+          name="taxRate"
+          component={PercentField}
+          label={t('settings.taxRate')}
+          hint={t('settings.taxRateHint')}
+        />
+      </FieldRow>
+      <FormField
+        form={form}
+        name="isTaxInclusive"
+        component={SwitchField}
+        label={t('settings.isTaxInclusive')}
+        hint={t('settings.isTaxInclusiveHint')}
+      />
+      <Divider />
+      <FormField
+        form={form}
+        name="cashIncrement"
+        component={ChoiceField}
+        label={t('settings.cashRounding')}
+        hint={t('settings.cashRoundingHint')}
+        options={[
+          {value: 0, label: t('settings.off')},
+          ...getCashIncrements(currency).map(value => ({
+            value,
+            label: formatMoney(value),
+          })),
+        ]}
+      />
+      <Divider />
+      <FormField
+        form={form}
+        name="discountLimit"
+        component={PercentField}
+        label={t('settings.discountLimit')}
+        hint={t('settings.discountLimitHint')}
+      />
+    </StoreFormCard>
+  );
+}
