@@ -1,0 +1,4 @@
+// CommonJS, because the app's Jest setup cannot evaluate `import.meta`.
+const path = require('node:path');
+
+exports.CLI_PATH = path.join(__dirname, '../src/cli.js');

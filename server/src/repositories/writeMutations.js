@@ -1,0 +1,110 @@
+import {
+  estimateMutationBytes,
+  getFirstSyncedAt,
+  isRecordTable,
+} from '@tillwell/core';
+import {SYNCED_TABLES} from '../database/columns.js';
+import {buildRejectionDeletion} from './rejections.js';
+
+const HEADER_COLUMNS = [
+  {field: 'syncedAt', name: 'synced_at', sqlType: 'bigint'},
+  {field: 'sequence', name: 'sequence', sqlType: 'bigint'},
+  {field: 'byteCount', name: 'byte_count', sqlType: 'integer'},
+  {field: 'id', name: 'id', sqlType: 'text'},
+  {field: 'type', name: 'type', sqlType: 'text'},
+  {field: 'userId', name: 'user_id', sqlType: 'text'},
+  {field: 'deviceId', name: 'device_id', sqlType: 'text'},
+  {field: 'createdAt', name: 'created_at', sqlType: 'bigint'},
+];
+
+function addColumnValues(columns, rows) {
+  return columns.map(column => ({
+    ...column,
+    values: rows.map(row => row[column.field]),
+  }));
+}
+
+/** Binds one array per column, so the statement has the same size for any number of rows. */
+function buildInsert(transaction, tableName, columns, {shouldReplace} = {}) {
+  const names = columns.map(column => column.name);
+  const arrays = columns.map(column => `?::${column.sqlType}[]`);
+  const assignments = names.map(name => `${name} = excluded.${name}`);
+  return transaction.raw(
+    `INSERT INTO ${tableName} (${names}) SELECT * FROM unnest(${arrays})
+    ${shouldReplace ? `ON CONFLICT (id) DO UPDATE SET ${assignments}` : ''}`,
+    columns.map(column => column.values),
+  );
+}
+
+/** Returns a Map from each table to its `rows` and the position of each in the log. */
+function groupRowsByTable(mutations) {
+  const groups = new Map();
+  for (const {rows, syncedAt} of mutations) {
+    for (const [table, tableRows] of Object.entries(rows)) {
+      tableRows.forEach((row, rowIndex) => {
+        if (!groups.has(table)) {
+          groups.set(table, {rows: [], syncedAts: [], rowIndexes: []});
+        }
+        const group = groups.get(table);
+        group.rows.push(row);
+        group.syncedAts.push(syncedAt);
+        group.rowIndexes.push(rowIndex);
+      });
+    }
+  }
+  return groups;
+}
+
+function buildRowInsert(transaction, table, {rows, syncedAts, rowIndexes}) {
+  const {name, columns} = SYNCED_TABLES[table];
+  return buildInsert(
+    transaction,
+    name,
+    [
+      {name: 'synced_at', sqlType: 'bigint', values: syncedAts},
+      {name: 'row_index', sqlType: 'integer', values: rowIndexes},
+      ...addColumnValues(columns, rows),
+    ],
+    {shouldReplace: isRecordTable(table)},
+  );
+}
+
+/**
+ * Appends `mutations` to the log after `lastMutation`, stores their rows and deletes
+ * their earlier rejections, all in one statement. The caller holds the host lock.
+ */
+export async function writeMutations(
+  transaction,
+  mutations,
+  {lastMutation, now},
+) {
+  if (mutations.length === 0) {
+    return;
+  }
+  const firstSyncedAt = getFirstSyncedAt({
+    lastSyncedAt: lastMutation.syncedAt,
+    now,
+  });
+  const numberedMutations = mutations.map((mutation, index) => ({
+    ...mutation,
+    syncedAt: firstSyncedAt + index,
+    sequence: lastMutation.sequence + index + 1,
+    byteCount: estimateMutationBytes(mutation),
+  }));
+  const statements = [
+    buildInsert(
+      transaction,
+      'mutations',
+      addColumnValues(HEADER_COLUMNS, numberedMutations),
+    ),
+    ...[...groupRowsByTable(numberedMutations)].map(([table, group]) =>
+      buildRowInsert(transaction, table, group),
+    ),
+    buildRejectionDeletion(
+      transaction,
+      mutations.map(mutation => mutation.id),
+    ),
+  ];
+  const clauses = statements.map((_, index) => `write_${index} AS (?)`);
+  await transaction.raw(`WITH ${clauses} SELECT`, statements);
+}
