@@ -1,13 +1,14 @@
 import {
-  indexById,
-  isNewerVersion,
+  estimateMutationBytes,
+  getFirstSyncedAt,
   LEDGER_TABLES,
   RECORD_TABLES,
   TABLE_COLUMNS,
 } from '@tillwell/core';
 import {refreshCaches} from './caches';
-import {getSearchValues, SEARCH_COLUMNS} from './searchColumns';
+import {addReviewCandidates} from './repositories/conflicts';
 import {insertValues, queryByValues} from './sql';
+import {getRowValues, mergeRecords, storeHostRecords} from './writeRecords';
 
 const HEADER_COLUMNS = [
   'sequence',
@@ -17,63 +18,40 @@ const HEADER_COLUMNS = [
   'deviceId',
   'createdAt',
   'syncedAt',
+  'byteCount',
 ];
 
+export function findMutationHeaders(executor, mutationIds) {
+  return queryByValues(
+    executor,
+    'SELECT id, sequence FROM mutations WHERE id IN (?)',
+    mutationIds,
+  );
+}
+
 async function filterUnknownMutations(transaction, mutations) {
-  const knownRows = await queryByValues(
+  const knownHeaders = await findMutationHeaders(
     transaction,
-    'SELECT id FROM mutations WHERE id IN (?)',
     mutations.map(mutation => mutation.id),
   );
-  const seenIds = new Set(knownRows.map(row => row.id));
+  const seenIds = new Set(knownHeaders.map(header => header.id));
   return mutations.filter(({id}) => !seenIds.has(id) && seenIds.add(id));
 }
 
-/** A client keeps its host's `syncedAt`; any other device assigns an increasing one. */
-function numberMutations(mutations, {lastSequence, lastSyncedAt, mode}, now) {
-  const firstSyncedAt = Math.max(now, lastSyncedAt + 1);
+function numberMutations(mutations, {lastSequence, lastSyncedAt}, options) {
+  const firstSyncedAt = getFirstSyncedAt({lastSyncedAt, now: options.now});
   return mutations.map((mutation, index) => ({
     ...mutation,
     sequence: lastSequence + index + 1,
-    syncedAt:
-      mode === 'client' ? mutation.syncedAt ?? null : firstSyncedAt + index,
+    syncedAt: options.shouldQueue ? null : firstSyncedAt + index,
+    byteCount: estimateMutationBytes(mutation),
   }));
 }
 
-function collectEntries(mutations, table) {
+export function collectEntries(mutations, table) {
   return mutations.flatMap(
     ({rows, sequence}) => rows[table]?.map(row => ({row, sequence})) ?? [],
   );
-}
-
-function getRowValues(table, {row, sequence}) {
-  return [sequence, ...TABLE_COLUMNS[table].map(column => row[column])];
-}
-
-async function mergeRecords(transaction, table, entries) {
-  const versionsById = indexById(
-    await queryByValues(
-      transaction,
-      `SELECT id, updatedAt, deviceId FROM ${table} WHERE id IN (?)`,
-      entries.map(({row}) => row.id),
-    ),
-  );
-  const valueLists = [];
-  for (const entry of entries) {
-    if (isNewerVersion(entry.row, versionsById.get(entry.row.id))) {
-      versionsById.set(entry.row.id, entry.row);
-      valueLists.push([
-        ...getRowValues(table, entry),
-        ...getSearchValues(entry.row),
-      ]);
-    }
-  }
-  await insertValues(transaction, {
-    table,
-    columns: ['mutationSequence', ...TABLE_COLUMNS[table], ...SEARCH_COLUMNS],
-    valueLists,
-    shouldReplace: true,
-  });
 }
 
 function insertLedgerRows(transaction, table, entries) {
@@ -84,14 +62,15 @@ function insertLedgerRows(transaction, table, entries) {
   });
 }
 
-async function writeRows(transaction, mutations) {
+/** Returns the Set of tables that `mutations` have rows in. */
+async function writeRows(transaction, mutations, writeRecords) {
   const tables = new Set(
     mutations.flatMap(({rows}) =>
       Object.keys(rows).filter(table => rows[table].length > 0),
     ),
   );
   for (const table of RECORD_TABLES.filter(name => tables.has(name))) {
-    await mergeRecords(transaction, table, collectEntries(mutations, table));
+    await writeRecords(transaction, table, collectEntries(mutations, table));
   }
   for (const table of LEDGER_TABLES.filter(name => tables.has(name))) {
     await insertLedgerRows(
@@ -100,14 +79,22 @@ async function writeRows(transaction, mutations) {
       collectEntries(mutations, table),
     );
   }
-  await refreshCaches(transaction, {
-    tables,
-    firstSequence: mutations[0].sequence,
+  return tables;
+}
+
+function queueMutations(transaction, mutations, firstSequence) {
+  return insertValues(transaction, {
+    table: 'syncQueue',
+    columns: ['sequence', 'mutationJson'],
+    valueLists: mutations.map((mutation, index) => [
+      firstSequence + index,
+      JSON.stringify(mutation),
+    ]),
   });
 }
 
 /**
- * The only writer of synced tables. Stores validated `mutations`, ignoring ids
+ * The only writer of new mutations. Stores validated `mutations`, ignoring ids
  * that it knows, and returns the new ones with `sequence` and `syncedAt`.
  * `origin` is 'local' or 'remote'. The caller owns the transaction.
  */
@@ -122,7 +109,13 @@ export async function applyMutations(transaction, mutations, {origin, now}) {
       (SELECT COALESCE(MAX(syncedAt), 0) FROM mutations) AS lastSyncedAt
     FROM device`,
   );
-  const numberedMutations = numberMutations(unknownMutations, logState, now);
+  const isClient = logState.mode === 'client';
+  const shouldQueue = isClient && origin === 'local';
+  const firstSequence = logState.lastSequence + 1;
+  const numberedMutations = numberMutations(unknownMutations, logState, {
+    now,
+    shouldQueue,
+  });
   await insertValues(transaction, {
     table: 'mutations',
     columns: HEADER_COLUMNS,
@@ -130,17 +123,18 @@ export async function applyMutations(transaction, mutations, {origin, now}) {
       HEADER_COLUMNS.map(column => mutation[column]),
     ),
   });
-  await writeRows(transaction, numberedMutations);
+  const tables = await writeRows(
+    transaction,
+    numberedMutations,
+    isClient && origin === 'remote' ? storeHostRecords : mergeRecords,
+  );
+  await refreshCaches(transaction, {tables, firstSequence});
 
-  if (origin === 'local' && logState.mode === 'client') {
-    await insertValues(transaction, {
-      table: 'syncQueue',
-      columns: ['sequence', 'mutationJson'],
-      valueLists: unknownMutations.map((mutation, index) => [
-        numberedMutations[index].sequence,
-        JSON.stringify(mutation),
-      ]),
-    });
+  if (origin === 'remote') {
+    await addReviewCandidates(transaction, {tables, firstSequence});
+  }
+  if (shouldQueue) {
+    await queueMutations(transaction, unknownMutations, firstSequence);
   }
   transaction.markChanged(origin);
   return numberedMutations;

@@ -17,7 +17,7 @@ export function createJoinSecret(getRandomBytes) {
   ).join('');
 }
 
-/** Parses `[http[s]://]host[:port][/path]` into `{url, hostname, isSecure}`. The default is http. */
+/** Parses `[http[s]://]host[:port][/path]` into `{url, hostname, port, isSecure}`. The default is http. */
 export function parseHostAddress(text) {
   const match =
     text.length <= MAX_ADDRESS_LENGTH && ADDRESS_PATTERN.exec(text.trim());
@@ -33,6 +33,7 @@ export function parseHostAddress(text) {
   return {
     url: `${origin}${port ? `:${Number(port)}` : ''}${path}`,
     hostname: host.toLowerCase().replace(/[[\]]/g, ''),
+    port: port ? Number(port) : null,
     isSecure: origin.startsWith('https:'),
   };
 }

@@ -148,8 +148,7 @@ export function assertRefundRows(added, stored) {
   for (const line of stored.orders.length > 0 ? refundLines : []) {
     const orderLine = orderLinesById.get(line.orderLineId);
     assertRule(
-      orderLine?.productId === line.productId &&
-        line.total <= Math.ceil(orderLine.total / orderLine.qty) * line.qty + 1,
+      orderLine?.productId === line.productId && line.total <= orderLine.total,
       `Refund line ${line.id} fits no line of the order`,
     );
   }

@@ -11,7 +11,7 @@ export const DEVICE_STATEMENTS = [
     failedTries INTEGER NOT NULL,
     lockedUntil INTEGER
   )`,
-  // `sequence` is local to this database. `syncedAt` is null until a host has it.
+  // `sequence` is local to this database. `syncedAt` is null until a host has answered it.
   `CREATE TABLE mutations (
     sequence INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -19,7 +19,8 @@ export const DEVICE_STATEMENTS = [
     userId TEXT NOT NULL,
     deviceId TEXT NOT NULL,
     createdAt INTEGER NOT NULL,
-    syncedAt INTEGER
+    syncedAt INTEGER,
+    byteCount INTEGER NOT NULL DEFAULT 0
   )`,
   'CREATE INDEX mutationsBySyncedAt ON mutations (syncedAt)',
 ];

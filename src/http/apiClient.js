@@ -1,0 +1,77 @@
+import {
+  describeSchemaError,
+  DomainError,
+  ENDPOINTS,
+  errorReplySchema,
+  REQUEST_TIMEOUT_MS,
+} from '@tillwell/core';
+import axios, {AxiosError} from 'axios';
+
+/** @typedef {keyof import('./apiTypes').operations} OperationName */
+
+function createReplyError({status, data}) {
+  const {success, data: reply} = errorReplySchema.safeParse(data);
+  if (success) {
+    const {code, message, ...details} = reply;
+    return new DomainError(code, message, details);
+  }
+  // A proxy in front of the host answers in a format of its own.
+  return status === 413
+    ? new DomainError('requestTooLarge', 'A proxy answered status 413')
+    : new DomainError('hostUnreachable', `Status ${status} came from no host`);
+}
+
+function createTransportError(error) {
+  const isTimeout = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT].includes(
+    error.code,
+  );
+  return new DomainError(
+    isTimeout ? 'hostTimeout' : 'hostUnreachable',
+    error.message,
+  );
+}
+
+export function createApiClient({adapter}) {
+  const client = axios.create({
+    adapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    maxRedirects: 0,
+    proxy: false,
+    validateStatus: null,
+    // The queue holds JSON already, which the default would parse once more.
+    transformRequest: body =>
+      typeof body === 'string' ? body : JSON.stringify(body),
+  });
+
+  /**
+   * Returns the validated reply, or throws a DomainError with the host's code,
+   * `hostTimeout`, `hostUnreachable` or `invalidReply`. `body` may be JSON text.
+   * @param {OperationName} name
+   */
+  return async function callApi(name, {address, token, params, query, body}) {
+    const {method, path, reply} = ENDPOINTS[name];
+    const response = await client
+      .request({
+        method,
+        baseURL: address,
+        url: path.replace(/:(\w+)/g, (_, key) =>
+          encodeURIComponent(params[key]),
+        ),
+        params: query,
+        data: body,
+        headers: {
+          Authorization: token && `Bearer ${token}`,
+          'Content-Type': body ? 'application/json' : false,
+        },
+      })
+      .catch(error => Promise.reject(createTransportError(error)));
+    if (response.status !== 200) {
+      throw createReplyError(response);
+    }
+    const {success, data, error} = reply.safeParse(response.data);
+    if (!success) {
+      throw new DomainError('invalidReply', describeSchemaError(error));
+    }
+    return data;
+  };
+}

@@ -1,0 +1,53 @@
+import {getPushLookups, parsePushBatch, planPush} from '@tillwell/core';
+import {applyMutations} from 'database/applyMutations';
+import {readPullPage} from 'database/readMutations';
+import {getHost} from 'database/repositories/hostState';
+import {loadPushState} from 'database/repositories/pushState';
+import {
+  deleteRejections,
+  listRejections,
+  saveRejections,
+} from 'database/repositories/rejections';
+
+/** Each reads the epoch with its data, since a restore may come between authorization and work. */
+export function createSyncHandlers({database, platform, createId}, services) {
+  async function storeBatch(transaction, push) {
+    const {epoch, storeId} = await getHost(transaction);
+    const state = await loadPushState(transaction, getPushLookups(push.batch));
+    const now = platform.clock.getTime();
+    const {mutations, rejections, results, records} = planPush({
+      ...push,
+      state: {...state, storeId},
+      now,
+      createId,
+    });
+    await applyMutations(transaction, mutations, {origin: 'remote', now});
+    await deleteRejections(
+      transaction,
+      mutations.map(mutation => mutation.id),
+    );
+    await saveRejections(transaction, rejections);
+    return {epoch, results, records};
+  }
+
+  return {
+    async pullMutations({query}) {
+      const canSendMail = await services.mail.canSendMail();
+      return database.read(async executor => {
+        const {epoch, lastRegisterNumber} = await getHost(executor);
+        const page = await readPullPage(executor, query);
+        return {epoch, ...page, lastRegisterNumber, canSendMail};
+      });
+    },
+
+    pushMutations({access, body: {mutations, isRecovery}}) {
+      const push = {access, isRecovery, batch: parsePushBatch(mutations)};
+      return database.write(transaction => storeBatch(transaction, push));
+    },
+
+    // A tablet holds its store from the start, so no upload is ever open.
+    completeUpload: () => ({}),
+
+    listRejections: async () => ({rejections: await listRejections(database)}),
+  };
+}
