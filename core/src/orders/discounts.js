@@ -34,6 +34,23 @@ export function exceedsDiscountLimit({lines, orderDiscount}, limitPercent) {
   );
 }
 
+/**
+ * Returns one string per typed discount that names it and what it applies to.
+ * An approval stores these, so it covers no later or larger discount.
+ */
+export function listTypedDiscountTerms({lines, orderDiscount}) {
+  const getAmount = line => line.unitPrice * line.qty;
+  const targets = [
+    ...lines.map(line => [`line ${line.id}`, getAmount(line), line.discount]),
+    ['order', sumBy(lines, getAmount), orderDiscount],
+  ];
+  return targets
+    .filter(([, , discount]) => getTypedDiscount(discount))
+    .map(([target, amount, {kind, value}]) =>
+      [target, amount, kind, value].join(':'),
+    );
+}
+
 /** `today` is the local date as `YYYY-MM-DD`; both end days are included. */
 export function isPromoCodeValid({promoCode, discount, uses, today}) {
   return (

@@ -10,12 +10,30 @@ import {
   getOrderLedger,
   getOrderStatus,
 } from 'database/repositories/orderLedgers';
+import {readCartReferences} from './cartReferences';
 import {createOrderRows} from './orderRows';
 import {createSettlementRows} from './paymentRows';
 import {requireValidPromoCode} from './promoCodes';
 
+/** Returns the ledger of an unpaid invoice, or throws. */
+async function requireOpenInvoice(executor, orderId) {
+  const status = await getOrderStatus(executor, orderId);
+  if (status !== 'invoice') {
+    throw new DomainError(
+      'invoiceNotOpen',
+      `Order ${orderId} has status ${status}`,
+    );
+  }
+  return getOrderLedger(executor, orderId);
+}
+
 /** `expectedTotal` is the total that the customer was shown; a different one is refused. */
-export function createSalesService({database, platform, runAction}) {
+export function createSalesService({database, platform, runAction, authorize}) {
+  function getCurrentMoment() {
+    const createdAt = platform.clock.getTime();
+    return {createdAt, utcOffset: platform.clock.getUtcOffset(createdAt)};
+  }
+
   /** Stores the rows of `createRows(action, cart)` unless the cart's order exists. Returns the order id. */
   function saveCartOnce({type, actorId, cart}, createRows) {
     return runAction({type, actorId}, async action => {
@@ -32,12 +50,25 @@ export function createSalesService({database, platform, runAction}) {
     /** Null for a cart that has not become an order. */
     getOrderStatus: ({orderId}) => getOrderStatus(database, orderId),
 
-    findPromoCode({code}) {
-      const createdAt = platform.clock.getTime();
-      return requireValidPromoCode(database, getPromoCodeId(code), {
-        createdAt,
-        utcOffset: platform.clock.getUtcOffset(createdAt),
-      });
+    /** Needs no actor, as the stored cart is checked before anyone signs in. */
+    getCartReferences: request =>
+      database.read(executor =>
+        readCartReferences(executor, request, getCurrentMoment()),
+      ),
+
+    findPromoCode: ({code}) =>
+      requireValidPromoCode(database, getPromoCodeId(code), getCurrentMoment()),
+
+    /** Returns an open invoice's order row with its `lines`. */
+    async getOpenInvoice({actorId, orderId}) {
+      await authorize(actorId, 'sell');
+      const {orders, orderLines} = await database.read(executor =>
+        requireOpenInvoice(executor, orderId),
+      );
+      return {
+        ...orders[0],
+        lines: orderLines.map(({qty, taxRate}) => ({qty, taxRate})),
+      };
     },
 
     completeSale: ({tenders, expectedTotal, ...request}) =>
@@ -62,14 +93,7 @@ export function createSalesService({database, platform, runAction}) {
 
     payInvoice: ({actorId, orderId, tenders}) =>
       runAction({type: 'invoicePayment', actorId}, async action => {
-        const status = await getOrderStatus(action.transaction, orderId);
-        if (status !== 'invoice') {
-          throw new DomainError(
-            'invoiceNotOpen',
-            `Order ${orderId} has status ${status}`,
-          );
-        }
-        const ledger = await getOrderLedger(action.transaction, orderId);
+        const ledger = await requireOpenInvoice(action.transaction, orderId);
         await action.saveMutation(
           await createSettlementRows(action, ledger, {tenders}),
         );

@@ -10,9 +10,11 @@ export const sessionSlice = createSlice({
     locked(state) {
       state.userId = null;
     },
+    /** Restarts the saga's auto-lock timeout. */
+    activityDetected() {},
   },
   selectors: {selectUserId: state => state.userId},
 });
 
-export const {signedIn, locked} = sessionSlice.actions;
+export const {activityDetected, signedIn, locked} = sessionSlice.actions;
 export const {selectUserId} = sessionSlice.selectors;
