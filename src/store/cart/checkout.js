@@ -1,12 +1,18 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {
   calculateTotals,
   exceedsDiscountLimit,
   getProductTaxRate,
   listTypedDiscountTerms,
 } from '@tillwell/core';
+import {selectSale} from './slice';
 
-/** Returns the totals of `sale`, with the distinct `taxRates` of its taxed lines. */
-export function calculateSaleTotals({lines, orderDiscount, promoCode}, store) {
+/** Returns the distinct rates of the taxed `lines`. */
+export function listTaxRates(lines) {
+  return [...new Set(lines.map(line => line.taxRate))].filter(Boolean);
+}
+
+function calculateSaleTotals(lines, orderDiscount, promoCode, store) {
   const ratedLines = lines.map(line => ({
     unitPrice: line.unitPrice,
     qty: line.qty,
@@ -25,11 +31,20 @@ export function calculateSaleTotals({lines, orderDiscount, promoCode}, store) {
     tax,
     total,
     isTaxInclusive: store.isTaxInclusive,
-    taxRates: [...new Set(ratedLines.map(line => line.taxRate))].filter(
-      Boolean,
-    ),
+    taxRates: listTaxRates(ratedLines),
   };
 }
+
+/** Takes the Redux state and the shop's `store` record. */
+export const selectSaleTotals = createSelector(
+  [
+    state => selectSale(state).lines,
+    state => selectSale(state).orderDiscount,
+    state => selectSale(state).promoCode,
+    (state, store) => store,
+  ],
+  calculateSaleTotals,
+);
 
 export function createDiscountApproval(sale, approverId) {
   return {approverId, terms: listTypedDiscountTerms(sale)};

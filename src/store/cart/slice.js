@@ -153,6 +153,9 @@ export const cartSlice = createSlice({
     selectLines: state => state.sale.lines,
     selectLine: (state, lineId) => findLine(state.sale, lineId),
     selectLastAddition: state => state.lastAddition,
+    /** An exchange is settled at once; it is neither parked nor invoiced. */
+    selectIsDeferrable: ({sale}) =>
+      sale.lines.length > 0 && sale.exchange === null,
     selectIsPaying: state => state.isPaying,
     selectPaymentDraft: (state, invoiceId) =>
       invoiceId ? state.invoiceDraftsById[invoiceId] : state.sale.paymentDraft,
@@ -181,6 +184,7 @@ export const {
 } = cartSlice.actions;
 
 export const {
+  selectIsDeferrable,
   selectIsPaying,
   selectLastAddition,
   selectLine,

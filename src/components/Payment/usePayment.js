@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import {openOverRegister} from 'components/Register/openOverRegister';
+import {useExclusiveCallback} from 'hooks/useExclusiveCallback';
+import {useShop} from 'hooks/useShop';
+import {ROUTES} from 'navigation/routes';
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {createPaymentDraft, settlePaymentDraft} from 'store/cart/paymentDraft';
+import {
+  cartRefreshRequested,
+  paymentDraftChanged,
+  selectPaymentDraft,
+} from 'store/cart/slice';
+import {paymentCompleted} from 'store/printing/slice';
+
+/** Holds the draft tenders of `bill` (see useBill) and completes it. */
+export function usePayment(bill) {
+  const {invoiceId, balance} = bill;
+  const {store} = useShop();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [error, setError] = useState(null);
+  const [initialBalance] = useState(balance);
+  const storedDraft = useSelector(state =>
+    selectPaymentDraft(state, invoiceId),
+  );
+
+  // Tenders that were drafted for the other direction of an exchange do not apply.
+  const isRefund = balance < 0;
+  const draft =
+    storedDraft?.isRefund === isRefund
+      ? storedDraft
+      : createPaymentDraft(isRefund);
+  const settlement = settlePaymentDraft(draft, {
+    amountDue: Math.abs(balance),
+    cashIncrement: store.cashIncrement,
+  });
+
+  function finishPayment(orderId) {
+    const hasCash = settlement.tenders.some(({method}) => method === 'cash');
+    dispatch(bill.clearAction);
+    dispatch(paymentCompleted({orderId, hasCash}));
+    openOverRegister(navigation, ROUTES.Receipt, {orderId, isNewSale: true});
+  }
+
+  function reportFailure(failure) {
+    setError(failure);
+    dispatch(cartRefreshRequested());
+  }
+
+  const [complete, isCompleting] = useExclusiveCallback(async () => {
+    setError(null);
+    const orderId = await bill.save(settlement.tenders).catch(reportFailure);
+    if (orderId) {
+      finishPayment(orderId);
+    }
+  });
+
+  return {
+    draft,
+    settlement,
+    error,
+    isCompleting,
+    hasBalanceChanged: balance !== initialBalance,
+    complete,
+    /** Stores `reduceDraft(draft, ...args)`, for a function of store/cart/paymentDraft. */
+    updateDraft(reduceDraft, ...args) {
+      if (!isCompleting) {
+        setError(null);
+        dispatch(
+          paymentDraftChanged({invoiceId, draft: reduceDraft(draft, ...args)}),
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import {FlashList} from '@shopify/flash-list';
+import {Icon} from 'common/Icon';
+import {Column} from 'common/Stack';
+import {Text} from 'common/Text';
+import {useLocalization} from 'localization';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import {memo, useEffect, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
+import {selectLastAddition, selectLines} from 'store/cart/slice';
+import {CartLine} from './CartLine';
+
+const UNANCHORED_SCROLLING = {disabled: true};
+
+const selectLineIds = state => selectLines(state).map(line => line.id);
+const renderLine = ({item}) => <CartLine lineId={item} />;
+
+function EmptyCart() {
+  const {t} = useLocalization();
+  return (
+    <Column isFlexible gap={8} align="center" style={styles.empty}>
+      <Icon icon={ShoppingBasket} size={40} color="border" strokeWidth={1.4} />
+      <Text color="textSecondary" align="center">
+        {t('register.emptyCart')}
+      </Text>
+    </Column>
+  );
+}
+
+/** Scrolls to a line that was just appended. It is a component of its own so that the list does not render with it. */
+function AutoScroll({listRef, lastLineId}) {
+  const addition = useSelector(selectLastAddition);
+  useEffect(() => {
+    if (addition?.lineId === lastLineId) {
+      listRef.current?.scrollToEnd({animated: false});
+    }
+  }, [addition, lastLineId, listRef]);
+  return null;
+}
+
+function LineList() {
+  const lineIds = useSelector(selectLineIds, shallowEqual);
+  const listRef = useRef(null);
+  if (lineIds.length === 0) {
+    return <EmptyCart />;
+  }
+  return (
+    <>
+      <FlashList
+        ref={listRef}
+        data={lineIds}
+        keyExtractor={String}
+        renderItem={renderLine}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={UNANCHORED_SCROLLING}
+        contentContainerStyle={styles.content}
+      />
+      <AutoScroll listRef={listRef} lastLineId={lineIds[lineIds.length - 1]} />
+    </>
+  );
+}
+
+export const CartLines = memo(LineList);
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: 20},
+  empty: {justifyContent: 'center', paddingHorizontal: 40, overflow: 'hidden'},
+});

@@ -1,0 +1,108 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useDialogs} from 'common/dialogs/context';
+import {QueryList} from 'common/QueryList';
+import {EmptyState, NoResultsState} from 'common/States';
+import {ProductFormDialog} from 'components/Inventory/ProductFormDialog';
+import {useApproval} from 'components/Login/useApproval';
+import {useRecords} from 'hooks/useRecords';
+import {usePagedServiceQuery} from 'hooks/useService';
+import {useLocalization} from 'localization';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import {useCallback, useEffect, useRef} from 'react';
+import {useLayout, useTheme} from 'theme';
+import {ProductTile, TILE_GAP} from './ProductTile';
+import {useAddProduct} from './useAddProduct';
+
+const MIN_TILE_WIDTH = 160;
+const MIN_COLUMN_COUNT = 2;
+
+function FirstProductPrompt() {
+  const {t} = useLocalization();
+  const {openDialog} = useDialogs();
+  const requestApproval = useApproval();
+
+  async function createProduct() {
+    const actorId = await requestApproval(
+      'manageProducts',
+      t('register.addProductReason'),
+    );
+    if (actorId) {
+      openDialog(ProductFormDialog, {actorId});
+    }
+  }
+
+  return (
+    <EmptyState
+      icon={PackagePlus}
+      title={t('register.firstProductTitle')}
+      message={t('register.firstProductMessage')}
+      action={{
+        title: t('register.addProduct'),
+        icon: Plus,
+        onPress: createProduct,
+      }}
+    />
+  );
+}
+
+function EmptyGrid({search, categoryId, onResetFilter}) {
+  const {t} = useLocalization();
+  const action = {title: t('register.showAll'), onPress: onResetFilter};
+  if (search.trim()) {
+    return <NoResultsState action={action} />;
+  }
+  return categoryId ? (
+    <EmptyState
+      icon={PackageOpen}
+      title={t('register.emptyCategory')}
+      action={action}
+    />
+  ) : (
+    <FirstProductPrompt />
+  );
+}
+
+export function ProductGrid({paneWidth, onResetFilter, ...filter}) {
+  const {search, categoryId, sort} = filter;
+  const {gutter} = useLayout();
+  const {fontScale} = useTheme();
+  const categories = useRecords('categories');
+  const addProduct = useAddProduct();
+  const listRef = useRef(null);
+  const query = usePagedServiceQuery('products', 'searchProducts', filter, {
+    enabled: useIsFocused(),
+  });
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [search, categoryId, sort]);
+
+  const renderTile = useCallback(
+    ({item}) => (
+      <ProductTile
+        product={item}
+        color={categories.find(({id}) => id === item.categoryId)?.color}
+        onAdd={addProduct}
+      />
+    ),
+    [categories, addProduct],
+  );
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.floor((paneWidth - 2 * gutter) / (MIN_TILE_WIDTH * fontScale)),
+  );
+
+  return (
+    <QueryList
+      ref={listRef}
+      query={query}
+      numColumns={columnCount}
+      renderItem={renderTile}
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{paddingHorizontal: gutter - TILE_GAP / 2}}
+      emptyState={<EmptyGrid {...filter} onResetFilter={onResetFilter} />}
+    />
+  );
+}
