@@ -1,7 +1,7 @@
 const RADIX = 36;
 const TIME_LENGTH = 9;
 const RANDOM_LENGTH = 11;
-const COUNTER_LENGTH = 3;
+const COUNTER_LENGTH = 5;
 
 /**
  * Returns a function that creates ids from the time, a random part drawn once,

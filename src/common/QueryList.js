@@ -20,6 +20,7 @@ export function QueryList({query, emptyState, ...listProps}) {
             onEndReached={query.loadMore}
             onEndReachedThreshold={1}
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
             maintainVisibleContentPosition={UNANCHORED_SCROLLING}
             contentContainerStyle={styles.content}
             {...listProps}

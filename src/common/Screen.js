@@ -48,6 +48,7 @@ export function ScreenBody({maxWidth, children}) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       contentContainerStyle={[
         useStyles().body,
         {paddingHorizontal: gutter, paddingBottom: gutter, maxWidth},

@@ -81,6 +81,7 @@ export function Dialog({
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
             contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
