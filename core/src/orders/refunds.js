@@ -2,12 +2,7 @@ import {groupBy, sumBy} from '../collections.js';
 import {DomainError} from '../errors.js';
 import {multiplyByRatio, roundToIncrement} from '../money/arithmetic.js';
 
-/** Returns the rounded share of all units refunded so far, less what was paid back. */
-export function calculateRefund(
-  {qty, tax, total, refundedQty, refundedTax, refundedTotal},
-  refundQty,
-) {
-  const refundableQty = qty - refundedQty;
+export function assertRefundableQty(refundQty, refundableQty) {
   if (
     !Number.isInteger(refundQty) ||
     refundQty < 0 ||
@@ -16,9 +11,17 @@ export function calculateRefund(
     throw new DomainError(
       'refundExceedsQuantity',
       `refundQty ${refundQty} is not an integer from 0 to ${refundableQty}`,
-      {count: refundableQty},
+      {count: refundableQty, field: 'qty'},
     );
   }
+}
+
+/** Returns the rounded share of all units refunded so far, less what was paid back. */
+export function calculateRefund(
+  {qty, tax, total, refundedQty, refundedTax, refundedTotal},
+  refundQty,
+) {
+  assertRefundableQty(refundQty, qty - refundedQty);
   const cumulativeQty = refundedQty + refundQty;
   // Refunds made concurrently on two registers can already exceed the share.
   return {

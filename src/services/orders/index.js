@@ -7,6 +7,8 @@ import {
 import {loadOrderDetails} from './orderDetails';
 import {getReceiptCode, getReceiptCodeTimeRange} from './receiptCodes';
 
+const LATEST_ORDER_COUNT = 10;
+
 export function createOrdersService({database, authorize}) {
   /** Returns the id of the order whose receipt carries `code`, or null. */
   async function findOrderByReceiptCode({code}) {
@@ -35,9 +37,9 @@ export function createOrdersService({database, authorize}) {
       return database.read(executor => loadOrderDetails(executor, orderId));
     },
 
-    async getCustomerTotals({actorId, customerId}) {
+    async getCustomerSummary({actorId, customerId}) {
       await authorize(actorId, 'sell');
-      return getCustomerOrderTotals(database, customerId);
+      return {...(await getCustomerOrderTotals(database, customerId)), latestOrders: await searchOrders(database, {customerId, limit: LATEST_ORDER_COUNT})};
     },
   };
 }

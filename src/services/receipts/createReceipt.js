@@ -117,7 +117,7 @@ export function getFileName(title) {
 }
 
 /** Returns the message that carries the document named `title` to the order's customer. */
-export function createEmailDraft({t}, {title, store, order}) {
+function createEmailDraft({t}, {title, store, order}) {
   return {
     to: order.customer?.email ?? '',
     subject: t('receipt.emailSubject', {title, shop: store.name}),
@@ -127,6 +127,13 @@ export function createEmailDraft({t}, {title, store, order}) {
 
 export function createReceiptLocalizer({receiptLang, currency}) {
   return createLocalizer({language: receiptLang, currency});
+}
+
+export function createInvoiceEmailDraft(store, order) {
+  const localizer = createReceiptLocalizer(store);
+  const number = order.printedNumber;
+  const title = localizer.t('receipt.titles.invoice', {number});
+  return createEmailDraft(localizer, {title, store, order});
 }
 
 /**
