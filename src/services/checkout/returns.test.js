@@ -113,6 +113,49 @@ describe('refundOrder', () => {
       {amount: -1570, rounding: 2},
     ]);
   });
+
+  test('accepts exact cash that rounds up', async () => {
+    await shop.updateStore({cashIncrement: 5});
+    const orderId = await shop.sell([
+      {product: await shop.addProduct({price: 1573})},
+    ]);
+
+    await shop.refundLine(orderId, {tenders: [payCash(1573)]});
+
+    expect(shop.selectRows('payments')[1]).toMatchObject({
+      amount: -1575,
+      rounding: -2,
+    });
+  });
+
+  test.each([
+    [999, 'tendersIncomplete'],
+    [1001, 'tendersExceedTotal'],
+  ])('refuses cash of %i for a refund of 1000', async (amount, code) => {
+    const orderId = await shop.sell([{product: await shop.addProduct()}]);
+
+    await expect(
+      shop.refundLine(orderId, {tenders: [payCash(amount)]}),
+    ).rejects.toMatchObject({code});
+  });
+
+  test('refunds once when a refundId is repeated', async () => {
+    const orderId = await shop.sell([
+      {product: await shop.addProduct(), qty: 2},
+    ]);
+    const request = {
+      actorId: shop.ownerId,
+      orderId,
+      refundId: shop.services.createId(),
+      items: createRefundItems(orderId, 1),
+      tenders: [payCash(1000)],
+    };
+
+    await shop.services.returns.refundOrder(request);
+    await shop.services.returns.refundOrder(request);
+
+    expect(shop.selectRows('refunds')).toHaveLength(1);
+  });
 });
 
 describe('trashOrder', () => {

@@ -29,42 +29,36 @@ async function requireUntrashedLedger(executor, orderId) {
   return ledger;
 }
 
+/** Exchange credit is owed like cash, and nothing that a refund paid back is owed again. */
+function calculateOwedCash(payments) {
+  return Math.max(
+    0,
+    Math.min(
+      sumPayments(payments, ['cash', 'exchange']),
+      sumPayments(payments),
+    ),
+  );
+}
+
 /**
- * An open shift drops the payments of a trashed order. That undoes the order
- * only if all its cash is in open shifts and none went into or came from an
- * exchange. Otherwise the drawers stay as they are (`keptPayments` are booked
- * back), and the manager says whether `returnableCash` was handed back.
+ * An open shift drops the payments of a trashed order. That is right when their
+ * cash is what the customer is owed, which a closed shift, an exchange or a refund
+ * by another method can prevent. Then the drawers stay as they are (`keptPayments`
+ * are booked back), and the manager says whether `returnableCash` was handed back.
  */
 async function planCashCorrection(executor, payments, currentShiftId) {
-  const cashPayments = payments.filter(({method}) => method === 'cash');
-  const closedShiftIds = await findClosedShiftIds(
-    executor,
-    cashPayments.map(({shiftId}) => shiftId).filter(Boolean),
+  const shiftIds = payments.map(({shiftId}) => shiftId).filter(Boolean);
+  const closedShiftIds = await findClosedShiftIds(executor, shiftIds);
+  const openPayments = payments.filter(
+    ({method, shiftId}) =>
+      method === 'cash' && shiftId && !closedShiftIds.has(shiftId),
   );
-  const openPayments = cashPayments.filter(
-    ({shiftId}) => shiftId && !closedShiftIds.has(shiftId),
-  );
-  const usesShifts = currentShiftId || payments.some(({shiftId}) => shiftId);
-  const isUndoneByShifts =
-    openPayments.length === cashPayments.length &&
-    payments.every(({method}) => method !== 'exchange');
-  if (!usesShifts || isUndoneByShifts) {
-    return {
-      droppedCash: sumPayments(openPayments),
-      keptPayments: [],
-      returnableCash: 0,
-    };
-  }
-  // Exchange credit is owed like cash, and nothing that a refund paid back is owed again.
-  const owedCash = Math.min(
-    sumPayments(payments, ['cash', 'exchange']),
-    sumPayments(payments),
-  );
-  return {
-    droppedCash: 0,
-    keptPayments: openPayments,
-    returnableCash: Math.max(0, owedCash),
-  };
+  const openCash = sumPayments(openPayments);
+  const owedCash = calculateOwedCash(payments);
+  const usesShifts = Boolean(currentShiftId) || shiftIds.length > 0;
+  return !usesShifts || openCash === owedCash
+    ? {droppedCash: openCash, keptPayments: [], returnableCash: 0}
+    : {droppedCash: 0, keptPayments: openPayments, returnableCash: owedCash};
 }
 
 /** Returns one signed movement per shift whose expected cash needs correcting. */
