@@ -6,6 +6,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {hasPermission} from '@tillwell/core';
 import {useDialogs} from 'common/dialogs/context';
 import {DialogHost} from 'common/dialogs/DialogHost';
+import {useIsKeyboardVisible} from 'hooks/useIsKeyboardVisible';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
@@ -22,6 +23,7 @@ const NO_DOCUMENT_TITLE = {enabled: false};
 function MainFrame({user, activeSection, onSelect}) {
   const dispatch = useDispatch();
   const {isPhone} = useLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const {colors} = useTheme();
   const {confirmLeavingForms} = useDialogs();
   const canOpen = name =>
@@ -55,7 +57,7 @@ function MainFrame({user, activeSection, onSelect}) {
             ))}
         </Stack.Navigator>
       </View>
-      {isPhone && <BottomBar {...barProps} />}
+      {isPhone && !isKeyboardVisible && <BottomBar {...barProps} />}
     </SafeAreaView>
   );
 }

@@ -65,7 +65,7 @@ defineTour(
     await clickButton('stockCounts.apply');
     await capture('count-applied');
 
-    await openTool('labels.title');
+    await openTool('inventory.labels');
     await capture('labels-empty');
     await scanProducts();
     await capture('labels');

@@ -60,8 +60,8 @@ export function Dialog({
             : {maxWidth: width},
           hasList && styles.listSurface,
         ]}>
-        <Row style={styles.header}>
-          <Column isFlexible>
+        <Row align="flex-start" style={styles.header}>
+          <Column isFlexible style={styles.titles}>
             <Text variant="heading" role="heading">
               {title}
             </Text>
@@ -118,6 +118,7 @@ const useStyles = createStyles(({colors}) => ({
   sheet: {borderBottomLeftRadius: 0, borderBottomRightRadius: 0},
   listSurface: {height: LIST_HEIGHT},
   header: {paddingLeft: 24, paddingRight: 12, paddingVertical: 12},
+  titles: {paddingTop: 12},
   body: {gap: 16, paddingHorizontal: 24, paddingTop: 4, paddingBottom: 24},
   footer: {
     paddingHorizontal: 24,

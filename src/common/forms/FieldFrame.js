@@ -51,7 +51,7 @@ export const useFieldStyles = createStyles(({colors, getTextStyle}) => {
       backgroundColor: colors.card,
     },
     toolbar: {borderColor: colors.divider},
-    focused: {borderColor: colors.accentFill},
+    focused: {borderColor: colors.text},
     invalid: {borderColor: colors.danger},
     readOnly: {backgroundColor: colors.background},
     // The box shows the focus, so the input draws no outline of its own.

@@ -9,7 +9,11 @@ import {EmptyState, LoadingState} from 'common/States';
 import {showToast} from 'common/toasts';
 import {EditorLine, LineEditor} from 'components/ProductEntry/LineEditor';
 import {LineList} from 'components/ProductEntry/LineList';
-import {incrementLine, removeLine, updateLine} from 'components/ProductEntry/lines';
+import {
+  incrementLine,
+  removeLine,
+  updateLine,
+} from 'components/ProductEntry/lines';
 import {ProductEntryBar} from 'components/ProductEntry/ProductEntryBar';
 import {useRecords} from 'hooks/useRecords';
 import {useServiceMutation} from 'hooks/useService';
@@ -27,8 +31,23 @@ function DeliveryLine({line, onChange, onRemove}) {
   const {name, code, qty, unitCost} = line;
   return (
     <EditorLine name={name} description={code} onRemove={onRemove}>
-      <IntegerField isLabelHidden label={t('deliveries.quantityOf', {name})} unit="×" value={qty} error={isQuantityValid(line) ? undefined : t('errors.invalidQuantity')} onChange={value => onChange({qty: value})} style={styles.quantity} />
-      <MoneyField isLabelHidden label={t('deliveries.costOf', {name})} value={unitCost} error={isCostValid(line) ? undefined : t('errors.invalidAmount')} onChange={value => onChange({unitCost: value})} style={styles.cost} />
+      <IntegerField
+        isLabelHidden
+        label={t('deliveries.quantityOf', {name})}
+        unit={t('common.pieces')}
+        value={qty}
+        error={isQuantityValid(line) ? undefined : t('errors.invalidQuantity')}
+        onChange={value => onChange({qty: value})}
+        style={styles.quantity}
+      />
+      <MoneyField
+        isLabelHidden
+        label={t('deliveries.costOf', {name})}
+        value={unitCost}
+        error={isCostValid(line) ? undefined : t('errors.invalidAmount')}
+        onChange={value => onChange({unitCost: value})}
+        style={styles.cost}
+      />
     </EditorLine>
   );
 }
@@ -36,14 +55,26 @@ function DeliveryLine({line, onChange, onRemove}) {
 function DeliveryFields({draft, onChange}) {
   const {t} = useLocalization();
   const suppliers = useRecords('suppliers');
-  const options = [{value: null, label: t('deliveries.noSupplier')}, ...suppliers.map(({id, name}) => ({value: id, label: name}))];
+  const options = [
+    {value: null, label: t('deliveries.noSupplier')},
+    ...suppliers.map(({id, name}) => ({value: id, label: name})),
+  ];
   return (
     <Row>
       <Column isFlexible>
-        <SelectField label={t('deliveries.supplier')} options={options} value={draft.supplierId} onChange={supplierId => onChange({supplierId})} />
+        <SelectField
+          label={t('deliveries.supplier')}
+          options={options}
+          value={draft.supplierId}
+          onChange={supplierId => onChange({supplierId})}
+        />
       </Column>
       <Column isFlexible>
-        <TextField label={t('deliveries.reference')} value={draft.reference} onChange={reference => onChange({reference})} />
+        <TextField
+          label={t('deliveries.reference')}
+          value={draft.reference}
+          onChange={reference => onChange({reference})}
+        />
       </Column>
     </Row>
   );
@@ -51,40 +82,75 @@ function DeliveryFields({draft, onChange}) {
 
 function DeliveryEditor({draft, setDraft, onFinish}) {
   const {t, formatMoney} = useLocalization();
-  const {mutate: receiveDelivery, isPending, error} = useServiceMutation('deliveries', 'receiveDelivery', {
+  const {
+    mutate: receiveDelivery,
+    isPending,
+    error,
+  } = useServiceMutation('deliveries', 'receiveDelivery', {
     onSuccess() {
       showToast(t('deliveries.received'));
       onFinish();
     },
   });
-  const setLines = getLines => setDraft(current => ({...current, lines: getLines(current.lines)}));
-  const validLines = draft.lines.filter(line => isQuantityValid(line) && isCostValid(line));
+  const setLines = getLines =>
+    setDraft(current => ({...current, lines: getLines(current.lines)}));
+  const validLines = draft.lines.filter(
+    line => isQuantityValid(line) && isCostValid(line),
+  );
 
   function addProduct({id, name, sku, barcode, cost}) {
-    setLines(lines => incrementLine(lines, {productId: id, name, code: sku || barcode, unitCost: cost}, 'qty'));
+    setLines(lines =>
+      incrementLine(
+        lines,
+        {productId: id, name, code: sku || barcode, unitCost: cost},
+        'qty',
+      ),
+    );
   }
 
   return (
     <LineEditor
       toolbar={
         <>
-          <DeliveryFields draft={draft} onChange={changes => setDraft({...draft, ...changes})} />
+          <DeliveryFields
+            draft={draft}
+            onChange={changes => setDraft({...draft, ...changes})}
+          />
           <ProductEntryBar onProduct={addProduct} />
         </>
       }
       error={error}
-      summary={{label: t('deliveries.totalCost'), value: formatMoney(sumBy(validLines, line => line.qty * line.unitCost))}}
+      summary={{
+        label: t('deliveries.totalCost'),
+        value: formatMoney(sumBy(validLines, line => line.qty * line.unitCost)),
+      }}
       action={{
         title: t('deliveries.addToStock'),
         isLoading: isPending,
-        isDisabled: validLines.length === 0 || validLines.length < draft.lines.length,
+        isDisabled:
+          validLines.length === 0 || validLines.length < draft.lines.length,
         onPress: () => receiveDelivery(draft),
       }}>
       <LineList
         lines={draft.lines}
-        emptyState={<EmptyState icon={PackagePlus} title={t('deliveries.draftEmptyTitle')} message={t('deliveries.draftEmptyMessage')} />}
+        emptyState={
+          <EmptyState
+            icon={PackagePlus}
+            title={t('deliveries.draftEmptyTitle')}
+            message={t('deliveries.draftEmptyMessage')}
+          />
+        }
         renderItem={({item}) => (
-          <DeliveryLine key={item.productId} line={item} onChange={changes => setLines(lines => updateLine(lines, item.productId, changes))} onRemove={() => setLines(lines => removeLine(lines, item.productId))} />
+          <DeliveryLine
+            key={item.productId}
+            line={item}
+            onChange={changes =>
+              setLines(lines => updateLine(lines, item.productId, changes))
+            }
+            onRemove={() =>
+              setLines(lines => removeLine(lines, item.productId))
+            }
+          />
         )}
       />
     </LineEditor>
@@ -98,7 +164,16 @@ export function ReceiveGoodsScreen() {
   const order = useRoute().params?.order;
   const {createId} = useServices();
   const {confirmDiscard} = useDialogs();
-  const {draft, setDraft, clearDraft, isResumed} = useStoredDraft('delivery', () => ({id: createId(), supplierId: null, reference: '', lines: [], ...order}));
+  const {draft, setDraft, clearDraft, isResumed} = useStoredDraft(
+    'delivery',
+    () => ({
+      id: createId(),
+      supplierId: null,
+      reference: '',
+      lines: [],
+      ...order,
+    }),
+  );
 
   async function finish() {
     await clearDraft();
@@ -107,12 +182,25 @@ export function ReceiveGoodsScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={t('deliveries.receiveGoods')} subtitle={isResumed ? t('deliveries.resumed') : undefined} onBack={navigation.goBack}>
-        {draft?.lines.length > 0 && <Button variant="link" title={t('common.discard')} onPress={async () => (await confirmDiscard()) && finish()} />}
+      <ScreenHeader
+        title={t('deliveries.receiveGoods')}
+        subtitle={isResumed ? t('deliveries.resumed') : undefined}
+        onBack={navigation.goBack}>
+        {draft?.lines.length > 0 && (
+          <Button
+            variant="link"
+            title={t('common.discard')}
+            onPress={async () => (await confirmDiscard()) && finish()}
+          />
+        )}
       </ScreenHeader>
-      {draft ? <DeliveryEditor draft={draft} setDraft={setDraft} onFinish={finish} /> : <LoadingState />}
+      {draft ? (
+        <DeliveryEditor draft={draft} setDraft={setDraft} onFinish={finish} />
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({quantity: {width: 104}, cost: {width: 140}});
+const styles = StyleSheet.create({quantity: {width: 112}, cost: {width: 132}});

@@ -30,38 +30,79 @@ export function ReorderListDetail({list, onBack}) {
   const {isPhone} = useLayout();
   const [typedQuantities, setTypedQuantities] = useState({});
   const supplierName = list.supplierName ?? t('deliveries.noSupplier');
-  const lines = list.lines.map(line => (line.productId in typedQuantities ? {...line, qty: typedQuantities[line.productId]} : line));
+  const lines = list.lines.map(line =>
+    line.productId in typedQuantities
+      ? {...line, qty: typedQuantities[line.productId]}
+      : line,
+  );
   const orderedLines = lines.filter(line => line.qty > 0);
 
   async function getDocument() {
-    const subtitle = [store.name, location.name, location.address, formatDate(today)].filter(Boolean).join(' · ');
-    return createOrderDocument({title: t('deliveries.reorderTitle', {name: supplierName}), subtitle, lines: orderedLines}, t);
+    const subtitle = [
+      store.name,
+      location.name,
+      location.address,
+      formatDate(today),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+    return createOrderDocument(
+      {
+        title: t('deliveries.reorderTitle', {name: supplierName}),
+        subtitle,
+        lines: orderedLines,
+      },
+      t,
+    );
   }
 
   return (
     <>
       <ScreenHeader title={supplierName} onBack={onBack}>
-        <DocumentActions isCompact={isPhone} getDocument={getDocument} emailTo={list.supplierEmail} />
+        <DocumentActions
+          isCompact={isPhone}
+          getDocument={getDocument}
+          emailTo={list.supplierEmail}
+        />
       </ScreenHeader>
       <LineEditor
-        summary={{label: t('deliveries.estimatedCost'), value: formatMoney(sumBy(orderedLines, line => line.qty * line.unitCost))}}
+        summary={{
+          label: t('deliveries.estimatedCost'),
+          value: formatMoney(
+            sumBy(orderedLines, line => line.qty * line.unitCost),
+          ),
+        }}
         action={{
           title: t('deliveries.receiveThese'),
           isDisabled: orderedLines.length === 0,
-          onPress: () => navigation.navigate(ROUTES.ReceiveGoods, {order: {supplierId: list.supplierId, lines: orderedLines}}),
+          onPress: () =>
+            navigation.navigate(ROUTES.ReceiveGoods, {
+              order: {supplierId: list.supplierId, lines: orderedLines},
+            }),
         }}>
         <LineList
           lines={lines}
           renderItem={({item: {productId, name, stock, reorderLevel, qty}}) => (
-            <EditorLine name={name} description={t('deliveries.stockAndLevel', {stock, reorderLevel})}>
+            <EditorLine
+              name={name}
+              description={t('deliveries.stockAndLevel', {
+                stock,
+                reorderLevel,
+              })}>
               <IntegerField
                 key={productId}
                 isLabelHidden
                 label={t('deliveries.quantityOf', {name})}
-                unit="×"
+                unit={t('common.pieces')}
                 value={qty}
-                error={qty < 0 || Number.isNaN(qty) ? t('errors.invalidInteger') : undefined}
-                onChange={value => setTypedQuantities({...typedQuantities, [productId]: value})}
+                error={
+                  qty < 0 || Number.isNaN(qty)
+                    ? t('errors.invalidInteger')
+                    : undefined
+                }
+                onChange={value =>
+                  setTypedQuantities({...typedQuantities, [productId]: value})
+                }
                 style={styles.quantity}
               />
             </EditorLine>
@@ -72,4 +113,4 @@ export function ReorderListDetail({list, onBack}) {
   );
 }
 
-const styles = StyleSheet.create({quantity: {width: 104}});
+const styles = StyleSheet.create({quantity: {width: 112}});

@@ -9,7 +9,11 @@ import {Text} from 'common/Text';
 import {IntegerField} from 'common/forms';
 import {EditorLine, LineEditor} from 'components/ProductEntry/LineEditor';
 import {LineList} from 'components/ProductEntry/LineList';
-import {incrementLine, removeLine, updateLine} from 'components/ProductEntry/lines';
+import {
+  incrementLine,
+  removeLine,
+  updateLine,
+} from 'components/ProductEntry/lines';
 import {ProductEntryBar} from 'components/ProductEntry/ProductEntryBar';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
 import {usePlatform} from 'hooks/useServices';
@@ -26,11 +30,29 @@ const createLine = ({id, name}) => ({productId: id, name});
 function LabelLine({line, onChange, onRemove}) {
   const {t, formatMoney} = useLocalization();
   const {productId, name, copyCount} = line;
-  const [product] = useServiceQuery('products', 'getProductsByIds', {ids: [productId]}).data ?? [];
-  const details = product ? [product.price !== null && formatMoney(product.price), product.barcode || t('labels.getsBarcode')] : [];
+  const [product] =
+    useServiceQuery('products', 'getProductsByIds', {ids: [productId]}).data ??
+    [];
+  const details = product
+    ? [
+        product.price !== null && formatMoney(product.price),
+        product.barcode || t('labels.getsBarcode'),
+      ]
+    : [];
   return (
-    <EditorLine name={name} description={details.filter(Boolean).join(' · ')} onRemove={onRemove}>
-      <IntegerField isLabelHidden label={t('labels.copiesOf', {name})} unit="×" value={copyCount} error={copyCount > 0 ? undefined : t('errors.invalidInteger')} onChange={value => onChange({copyCount: value})} style={styles.copies} />
+    <EditorLine
+      name={name}
+      description={details.filter(Boolean).join(' · ')}
+      onRemove={onRemove}>
+      <IntegerField
+        isLabelHidden
+        label={t('labels.copiesOf', {name})}
+        unit={t('common.pieces')}
+        value={copyCount}
+        error={copyCount > 0 ? undefined : t('errors.invalidInteger')}
+        onChange={value => onChange({copyCount: value})}
+        style={styles.copies}
+      />
     </EditorLine>
   );
 }
@@ -45,10 +67,20 @@ function SheetOptions({skipCount, onChange}) {
       <Column isFlexible>
         <Text variant="label">{t('labels.usedLabels')}</Text>
         <Text variant="caption" color="textSecondary">
-          {t('labels.sheet', {paperSize, labelsPerSheet, width: formatNumber(width), height: formatNumber(height)})}
+          {t('labels.sheet', {
+            paperSize,
+            labelsPerSheet,
+            width: formatNumber(width),
+            height: formatNumber(height),
+          })}
         </Text>
       </Column>
-      <Stepper name={t('labels.usedLabels')} value={skipCount} max={labelsPerSheet - 1} onChange={onChange} />
+      <Stepper
+        name={t('labels.usedLabels')}
+        value={skipCount}
+        max={labelsPerSheet - 1}
+        onChange={onChange}
+      />
     </Row>
   );
 }
@@ -56,28 +88,64 @@ function SheetOptions({skipCount, onChange}) {
 function LabelsEditor({initialProducts}) {
   const {t, formatNumber} = useLocalization();
   const {share} = usePlatform();
-  const [lines, setLines] = useState(() => initialProducts.map(product => ({...createLine(product), copyCount: 1})));
+  const [lines, setLines] = useState(() =>
+    initialProducts.map(product => ({...createLine(product), copyCount: 1})),
+  );
   const [skipCount, setSkipCount] = useState(0);
-  const {mutate: printLabels, isPending, error} = useServiceMutation('labels', 'createLabelSheets', {onSuccess: file => share.shareFile(file)});
+  const {
+    mutate: printLabels,
+    isPending,
+    error,
+  } = useServiceMutation('labels', 'createLabelSheets', {
+    onSuccess: file => share.shareFile(file),
+  });
 
   return (
     <LineEditor
       toolbar={
         <>
-          <ProductEntryBar onProduct={product => setLines(current => incrementLine(current, createLine(product), 'copyCount'))} />
+          <ProductEntryBar
+            onProduct={product =>
+              setLines(current =>
+                incrementLine(current, createLine(product), 'copyCount'),
+              )
+            }
+          />
           <Card style={styles.options}>
             <SheetOptions skipCount={skipCount} onChange={setSkipCount} />
           </Card>
         </>
       }
       error={error}
-      summary={{label: t('labels.labelCount'), value: formatNumber(sumBy(lines, line => line.copyCount || 0))}}
-      action={{icon: Printer, title: t('common.print'), isLoading: isPending, isDisabled: lines.length === 0, onPress: () => printLabels({lines, skipCount})}}>
+      summary={{
+        label: t('labels.labelCount'),
+        value: formatNumber(sumBy(lines, line => line.copyCount || 0)),
+      }}
+      action={{
+        icon: Printer,
+        title: t('common.print'),
+        isLoading: isPending,
+        isDisabled: lines.length === 0,
+        onPress: () => printLabels({lines, skipCount}),
+      }}>
       <LineList
         lines={lines}
-        emptyState={<EmptyState icon={Tags} title={t('labels.emptyTitle')} message={t('labels.emptyMessage')} />}
+        emptyState={
+          <EmptyState
+            icon={Tags}
+            title={t('labels.emptyTitle')}
+            message={t('labels.emptyMessage')}
+          />
+        }
         renderItem={({item}) => (
-          <LabelLine key={item.productId} line={item} onChange={changes => setLines(updateLine(lines, item.productId, changes))} onRemove={() => setLines(removeLine(lines, item.productId))} />
+          <LabelLine
+            key={item.productId}
+            line={item}
+            onChange={changes =>
+              setLines(updateLine(lines, item.productId, changes))
+            }
+            onRemove={() => setLines(removeLine(lines, item.productId))}
+          />
         )}
       />
     </LineEditor>
@@ -88,14 +156,22 @@ function LabelsEditor({initialProducts}) {
 export function LabelsScreen() {
   const {t} = useLocalization();
   const navigation = useNavigation();
-  const {productId, productIds = productId ? [productId] : []} = useRoute().params ?? {};
-  const query = useServiceQuery('products', 'getProductsByIds', {ids: productIds});
+  const {productId, productIds = productId ? [productId] : []} =
+    useRoute().params ?? {};
+  const query = useServiceQuery('products', 'getProductsByIds', {
+    ids: productIds,
+  });
   return (
     <Screen>
       <ScreenHeader title={t('labels.title')} onBack={navigation.goBack} />
-      <QueryState query={query}>{products => <LabelsEditor initialProducts={products} />}</QueryState>
+      <QueryState query={query}>
+        {products => <LabelsEditor initialProducts={products} />}
+      </QueryState>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({copies: {width: 104}, options: {paddingVertical: 12}});
+const styles = StyleSheet.create({
+  copies: {width: 104},
+  options: {paddingVertical: 12},
+});

@@ -1,6 +1,12 @@
 import {Banner} from 'common/Badge';
 import {ValueRow} from 'common/Card';
-import {FormDialog, FormField, IntegerField, MoneyField, useSchemaForm} from 'common/forms';
+import {
+  FormDialog,
+  FormField,
+  IntegerField,
+  MoneyField,
+  useSchemaForm,
+} from 'common/forms';
 import {Column, Row} from 'common/Stack';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
 import {useLocalization} from 'localization';
@@ -13,11 +19,19 @@ import {CashDifferenceBadge} from './CashDifferenceBadge';
 function CountTotals({form, shiftId}) {
   const {t, formatMoney} = useLocalization();
   const countedCash = sumCashCount(useWatch({control: form.control}));
-  const {expectedCash = 0} = useServiceQuery('shifts', 'getShift', {shiftId}).data ?? {};
+  const {expectedCash = 0} =
+    useServiceQuery('shifts', 'getShift', {shiftId}).data ?? {};
   return (
     <Column gap={4}>
-      <ValueRow label={t('shifts.expectedCash')} value={formatMoney(expectedCash)} />
-      <ValueRow isStrong label={t('shifts.countedCash')} value={formatMoney(countedCash)} />
+      <ValueRow
+        label={t('shifts.expectedCash')}
+        value={formatMoney(expectedCash)}
+      />
+      <ValueRow
+        isStrong
+        label={t('shifts.countedCash')}
+        value={formatMoney(countedCash)}
+      />
       <Row justify="flex-end">
         <CashDifferenceBadge difference={countedCash - expectedCash} />
       </Row>
@@ -31,7 +45,11 @@ export function CloseShiftDialog({shiftId, isOwnShift, onClose}) {
   const denominations = getDenominations(currency);
   const form = useSchemaForm({
     schema: cashCountSchema,
-    defaultValues: {counts: denominations.map(denomination => ({denomination, count: null})), otherAmount: null, note: ''},
+    defaultValues: {
+      counts: denominations.map(denomination => ({denomination, count: null})),
+      otherAmount: null,
+      note: '',
+    },
     async onSubmit(values) {
       await closeShift({shiftId, ...values});
       onClose(true);
@@ -47,16 +65,34 @@ export function CloseShiftDialog({shiftId, isOwnShift, onClose}) {
       submitTitle={t('shifts.closeShift')}
       summary={<CountTotals form={form} shiftId={shiftId} />}
       onClose={onClose}>
-      {!isOwnShift && <Banner tone="warning" message={t('shifts.otherRegisterWarning')} />}
+      {!isOwnShift && (
+        <Banner tone="warning" message={t('shifts.otherRegisterWarning')} />
+      )}
       <Row isWrapping gap={12} align="flex-start">
         {denominations.map((denomination, index) => (
-          <FormField key={denomination} form={form} name={`counts.${index}.count`} component={IntegerField} label={formatMoney(denomination, {isShort: true})} placeholder="0" unit="×" style={styles.denomination} />
+          <FormField
+            key={denomination}
+            form={form}
+            name={`counts.${index}.count`}
+            component={IntegerField}
+            label={formatMoney(denomination, {isShort: true})}
+            placeholder="0"
+            unit={t('common.pieces')}
+            style={styles.denomination}
+          />
         ))}
       </Row>
-      <FormField form={form} name="otherAmount" component={MoneyField} isOptional label={t('shifts.otherAmount')} hint={t('shifts.otherAmountHint')} />
+      <FormField
+        form={form}
+        name="otherAmount"
+        component={MoneyField}
+        isOptional
+        label={t('shifts.otherAmount')}
+        hint={t('shifts.otherAmountHint')}
+      />
       <FormField form={form} name="note" isOptional label={t('shifts.note')} />
     </FormDialog>
   );
 }
 
-const styles = StyleSheet.create({denomination: {width: 104}});
+const styles = StyleSheet.create({denomination: {minWidth: 104, width: '18%'}});
