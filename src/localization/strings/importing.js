@@ -1,6 +1,5 @@
 export default {
   en: {
-    introTitle: 'Import from a CSV file',
     intro:
       'Use the export of Square, Loyverse, Shopify, WooCommerce, Odoo or opensourcepos as it is, or fill in a template. You see a preview before anything changes.',
     kinds: {products: 'Products', customers: 'Customers', suppliers: 'Suppliers'},
@@ -21,7 +20,6 @@ export default {
     chooseFileFor: 'Choose file: {kind}',
     saveTemplate: 'Save template',
     saveTemplateFor: 'Save template: {kind}',
-    templateSaved: 'Template saved',
     newRows: 'New',
     updatedRows: 'Updated',
     unchangedRows: 'Unchanged',
@@ -35,6 +33,8 @@ export default {
     noColumn: 'Not imported',
     unnamedColumn: 'Column {number}',
     noSampleRows: 'No row of this file can be imported.',
+    import: 'Import',
+    noPrice: 'No price in file',
     askedPrice: 'Asked at register',
     stockCount: '{value} in stock',
     lineNumber: 'Line {lineNumber}',
@@ -116,7 +116,6 @@ export default {
     },
   },
   de: {
-    introTitle: 'Aus einer CSV-Datei importieren',
     intro:
       'Verwenden Sie den Export von Square, Loyverse, Shopify, WooCommerce, Odoo oder opensourcepos unverändert, oder füllen Sie eine Vorlage aus. Vor jeder Änderung sehen Sie eine Vorschau.',
     kinds: {products: 'Artikel', customers: 'Kunden', suppliers: 'Lieferanten'},
@@ -137,7 +136,6 @@ export default {
     chooseFileFor: 'Datei wählen: {kind}',
     saveTemplate: 'Vorlage speichern',
     saveTemplateFor: 'Vorlage speichern: {kind}',
-    templateSaved: 'Vorlage gespeichert',
     newRows: 'Neu',
     updatedRows: 'Aktualisiert',
     unchangedRows: 'Unverändert',
@@ -151,6 +149,8 @@ export default {
     noColumn: 'Nicht importieren',
     unnamedColumn: 'Spalte {number}',
     noSampleRows: 'Keine Zeile dieser Datei kann importiert werden.',
+    import: 'Importieren',
+    noPrice: 'Kein Preis in Datei',
     askedPrice: 'Eingabe an der Kasse',
     stockCount: '{value} auf Lager',
     lineNumber: 'Zeile {lineNumber}',

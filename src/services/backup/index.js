@@ -135,13 +135,17 @@ export function createBackupService(context, services) {
       return isSent;
     },
 
-    /** Checks the whole file, and returns what the confirmation shows. */
-    async inspectBackup({actorId, path, onProgress}) {
+    /** Checks the whole file and returns what the confirmation shows. Without `path` the user picks one, or cancels for null. */
+    async inspectBackup({actorId, path: givenPath, onProgress}) {
       const store = await authorizeRestore(actorId);
+      const path = givenPath ?? (await platform.documents.pickFile())?.path;
+      if (!path) {
+        return null;
+      }
       const {createdAt, utcOffset, storeId, storeName, counts} =
         await readBackup(platform.files, {path, onProgress});
       const isOtherStore = store !== null && store.id !== storeId;
-      return {createdAt, utcOffset, storeName, counts, isOtherStore};
+      return {path, createdAt, utcOffset, storeName, counts, isOtherStore};
     },
 
     /** Replaces all data or none, after a safety backup. */

@@ -9,7 +9,7 @@ import {loadReferenceIds, saveWrites} from './writeImport';
 
 /** A sale waits for at most one transaction of this many rows. */
 const ROWS_PER_TRANSACTION = 250;
-const SAMPLE_ROW_COUNT = 5;
+const SAMPLE_ROW_COUNT = 20;
 
 export function createImportingService(context) {
   const {database, platform, authorize, runAction} = context;
@@ -38,15 +38,23 @@ export function createImportingService(context) {
     }
   }
 
+  /** Returns the file's `table` and its matched `columns`, which the other methods take. */
+  async function openFile({actorId, kind, file}) {
+    await authorize(actorId, 'transferData');
+    assertFileSize(await platform.files.getSize(file.path));
+    const table = readTable(await platform.files.readBytes(file.path), kind);
+    const {locationId} = await getDevice(database);
+    const location = await findRowById(database, 'locations', locationId);
+    return {table, columns: matchColumns(kind, table.headers, location.name)};
+  }
+
   return {
-    /** Returns the file's `table` and its matched `columns`, which the other methods take. */
-    async openFile({actorId, kind, file}) {
-      await authorize(actorId, 'transferData');
-      assertFileSize(await platform.files.getSize(file.path));
-      const table = readTable(await platform.files.readBytes(file.path), kind);
-      const {locationId} = await getDevice(database);
-      const location = await findRowById(database, 'locations', locationId);
-      return {table, columns: matchColumns(kind, table.headers, location.name)};
+    openFile,
+
+    /** Like `openFile`, for a file that the user picks. Returns null when they cancel. */
+    async chooseFile(request) {
+      const file = await platform.documents.pickFile();
+      return file && {...(await openFile({...request, file})), fileName: file.name};
     },
 
     /** Returns what `importRows` would, with `sampleRows`, and writes nothing. */

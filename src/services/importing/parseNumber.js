@@ -9,11 +9,24 @@ const NUMBER_PATTERN = new RegExp(
 /** Western and Indian digit groups. */
 const GROUPED_DIGITS = /^[1-9]\d{0,2}(?:_\d{2,3})*_\d{3}$/;
 
+/** `4.5E-01` becomes `.4500`; the padding keeps three decimals from reading as thousands. */
+function expandExponent(text, sign, whole, fraction = '', exponentText) {
+  const digits = whole + fraction;
+  const pointIndex = 1 + Number(exponentText);
+  const paddedDigits =
+    '0'.repeat(Math.max(0, -pointIndex)) + digits.padEnd(pointIndex, '0');
+  const splitIndex = Math.max(0, pointIndex);
+  const decimals = paddedDigits.slice(splitIndex).padEnd(4, '0');
+  return `${sign}${paddedDigits.slice(0, splitIndex)}.${decimals}`;
+}
+
 /** Returns the sign and the digits with their separators, without a currency or percent sign. */
 function splitSign(text) {
   const signedText = text
     .slice(0, MAX_TEXT_LENGTH + 1)
+    .normalize('NFKC')
     .replace(/^'/, '')
+    .replace(/^(-?)(\d)(?:[.,](\d+))?e([-+]?\d{1,2})$/i, expandExponent)
     .replace(/−/g, '-')
     .replace(/^\((.*)\)$|^(.*\d)-$/, '-$1$2');
   const match =
@@ -44,7 +57,7 @@ function getReadings(digits) {
 
 /** Returns the decimal separator that `text` proves, or null. */
 export function findDecimalSeparator(text) {
-  const number = /[.,]/.test(text) && splitSign(text);
+  const number = /[.,]/.test(text) && !/\de[-+\d]/i.test(text) && splitSign(text);
   const readings = number ? getReadings(number.digits) : [];
   return readings.length === 1 ? readings[0].decimalSeparator : null;
 }

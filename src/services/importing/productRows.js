@@ -2,6 +2,7 @@ import {PERCENT_DECIMALS, sumBy} from '@tillwell/core';
 import {findTaxColumns, normalizeHeader} from './matchColumns';
 import {
   createNumberReaders,
+  readBarcode,
   readBoolean,
   readCode,
   RowError,
@@ -112,10 +113,7 @@ export function createProductReader({table, columns, fieldRows, exponent}) {
     return {
       name: name && variationName ? `${name} - ${variationName}` : name,
       sku: readCode(fields.sku ?? '', 'sku'),
-      barcode: readCode(fields.barcode ?? '', 'barcode')?.replace(
-        /^(\d+)[.,]0+$/,
-        '$1',
-      ),
+      barcode: readBarcode(fields.barcode ?? ''),
       category: hasCategoryPaths ? getLeafCategory(category) : category,
       supplier,
       price: /^variable?$|^variabel$/i.test(priceText)

@@ -17,6 +17,8 @@ export class RowError {
 
 const MONEY_FIELDS = ['price', 'locationPrice', 'cost'];
 const NUMBER_FIELDS = [...MONEY_FIELDS, 'stock', 'reorderLevel', 'taxRate'];
+/** Longer than any field allows, and short enough for the fields' patterns to stay fast. */
+const MAX_CHECKED_LENGTH = 2000;
 const PERCENT_SCALE = 10 ** PERCENT_DECIMALS;
 const TRUE_PATTERN = /^(y|yes|true|t|1|x|j|ja|wahr|taxable)$/i;
 const FALSE_PATTERN = /^(n|no|false|f|0|nein|falsch|none|shipping)$/i;
@@ -57,6 +59,14 @@ export function readCode(text, field) {
     : text.replace(/^="(.*)"$/, '$1');
 }
 
+/** Undoes a spreadsheet's number format: `4,006,381,333,931` or `4006381333931.0`. */
+export function readBarcode(text) {
+  const barcode = readCode(text, 'barcode')?.replace(/^(\d+)[.,]00?$/, '$1');
+  return /^\d{1,3}([.,'\s]\d{3}){2,4}$/.test(barcode)
+    ? barcode.replace(/\D/g, '')
+    : barcode;
+}
+
 export function readBoolean(text, field) {
   if (text && !TRUE_PATTERN.test(text) && !FALSE_PATTERN.test(text)) {
     throw new RowError('notBoolean', field, text);
@@ -74,7 +84,8 @@ export function createNumberReaders({rows}, columns, currencyExponent) {
 
   function createReader({min = 0, max, exponent = 0, scale = 1, ...options}) {
     return (text = '', field) => {
-      if (MISSING_VALUE_PATTERN.test(text)) {
+      // A price of `n/a` is listed, since the product would have none at the register.
+      if (text === '' || (field !== 'price' && MISSING_VALUE_PATTERN.test(text))) {
         return undefined;
       }
       const {value, errorCode} = parseNumber(text, {
@@ -111,9 +122,13 @@ export function validateValues(kind, values) {
   for (const [field, value] of Object.entries(values)) {
     if (value && typeof value === 'string') {
       // A category or supplier is given by its name.
-      const {error} = (shape[field] ?? shape.name).safeParse(value);
-      if (error || value.includes('\ufffd')) {
-        const code = error?.issues[0].message ?? 'invalidCharacter';
+      const {error} = (shape[field] ?? shape.name).safeParse(
+        value.slice(0, MAX_CHECKED_LENGTH),
+      );
+      const code =
+        error?.issues[0].message ??
+        (value.includes('\ufffd') ? 'invalidCharacter' : null);
+      if (code) {
         throw new RowError(code, field, value);
       }
     }

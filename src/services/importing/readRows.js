@@ -81,6 +81,7 @@ export function readRows(table, columns, exponent) {
       if (rawValues) {
         const values = validateValues(table.kind, {
           ...rawValues,
+          name: rawValues.name?.replace(/[\t\n\u00a0]+/g, ' '),
           id: fields.id,
           archived: readBoolean(fields.archived, 'archived'),
         });

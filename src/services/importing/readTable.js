@@ -58,7 +58,8 @@ export function assertFileSize(size) {
 
 function assertPlainText(textStart) {
   // eslint-disable-next-line no-control-regex
-  if (/[\0-\x07]/.test(textStart.slice(0, 200))) {
+  const controlCharacters = textStart.slice(0, 200).match(/[\0-\x07]/g) ?? [];
+  if (controlCharacters.length > 2) {
     throw createNotCsvError('it starts with binary data');
   }
   if (/^\s*(%PDF|<[?!a-z]|\{\s*["\\]|\[\s*[[{])/i.test(textStart)) {

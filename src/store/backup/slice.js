@@ -1,4 +1,7 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createAction, createSlice} from '@reduxjs/toolkit';
+
+/** Ends what belongs to the replaced data: the cart and the session. */
+export const shopRestored = createAction('backup/shopRestored');
 
 export const backupSlice = createSlice({
   name: 'backup',
