@@ -10,7 +10,8 @@ import {useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import {useEffect, useRef} from 'react';
 import {useDispatch} from 'react-redux';
-import {shopRestored} from 'store/backup/slice';
+import {cartCleared} from 'store/cart/slice';
+import {locked} from 'store/session/slice';
 
 function BackupFacts({backup}) {
   const {t, formatMoment, formatNumber} = useLocalization();
@@ -29,7 +30,9 @@ function BackupFacts({backup}) {
           />
         ))}
       </Column>
-      {backup.isOtherStore && <Banner tone="danger" message={t('backup.otherStore')} />}
+      {backup.isOtherStore && (
+        <Banner tone="danger" message={t('backup.otherStore')} />
+      )}
       {store && <Banner tone="warning" message={t('backup.restoreWarning')} />}
     </>
   );
@@ -43,7 +46,9 @@ export function RestoreDialog({path, onClose}) {
   const inspection = useProgressMutation('backup', 'inspectBackup');
   const restoring = useProgressMutation('backup', 'restoreBackup', {
     onSuccess() {
-      dispatch(shopRestored());
+      // The cart's products and the user's role may differ in the backup.
+      dispatch(cartCleared());
+      dispatch(locked());
       showToast(t('backup.restored'));
       onClose(true);
     },
@@ -78,18 +83,27 @@ export function RestoreDialog({path, onClose}) {
       onClose={restoring.isPending ? () => {} : onClose}
       notice={
         restoring.isPending ? (
-          <ProgressBar label={t('backup.restoring')} progress={restoring.progress} />
+          <ProgressBar
+            label={t('backup.restoring')}
+            progress={restoring.progress}
+          />
         ) : (
           error && (
             <Banner
               tone="danger"
-              message={formatError(error, inspection.error ? 'fileUnreadable' : undefined)}
+              message={formatError(
+                error,
+                inspection.error ? 'fileUnreadable' : undefined,
+              )}
             />
           )
         )
       }
       actions={[
-        !restoring.isPending && {title: t('common.cancel'), onPress: () => onClose()},
+        !restoring.isPending && {
+          title: t('common.cancel'),
+          onPress: () => onClose(),
+        },
         mainAction,
       ]}>
       {backup ? (
@@ -100,7 +114,10 @@ export function RestoreDialog({path, onClose}) {
         </Text>
       )}
       {inspection.isPending && inspection.progress > 0 && (
-        <ProgressBar label={t('backup.checking')} progress={inspection.progress} />
+        <ProgressBar
+          label={t('backup.checking')}
+          progress={inspection.progress}
+        />
       )}
     </Dialog>
   );

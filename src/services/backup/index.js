@@ -78,9 +78,12 @@ export function createBackupService(context, services) {
       }
       throw error;
     }
-    await services.sync.handleRestore();
-    // Only now, since `path` may be the oldest safety backup.
-    await finishBackup('safety', safetyPath);
+    // The restore has committed, so it must not be reported as failed from here on.
+    // Pruning waits until now, since `path` may be the oldest safety backup.
+    await Promise.allSettled([
+      services.sync.handleRestore(),
+      finishBackup('safety', safetyPath),
+    ]);
   }
 
   return {

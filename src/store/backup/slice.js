@@ -1,7 +1,4 @@
-import {createAction, createSlice} from '@reduxjs/toolkit';
-
-/** Ends what belongs to the replaced data: the cart and the session. */
-export const shopRestored = createAction('backup/shopRestored');
+import {createSlice} from '@reduxjs/toolkit';
 
 export const backupSlice = createSlice({
   name: 'backup',
