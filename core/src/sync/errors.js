@@ -35,8 +35,11 @@ export function createErrorReply(error) {
   return {status, body: {code, message, lockedUntil, remainingMs, count}};
 }
 
+/** An issue may quote input, so only printable ASCII is kept. */
 export function describeSchemaError({issues: [issue]}) {
-  return `${issue.path.join('.')}: ${issue.message}`.slice(0, 300);
+  return `${issue.path.join('.')}: ${issue.message}`
+    .slice(0, 300)
+    .replace(/[^ -~]/g, '?');
 }
 
 /** Parses a request's body, query or path parameters, or throws `invalidRequest`. */

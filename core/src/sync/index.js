@@ -9,3 +9,4 @@ export * from './messages.js';
 export * from './paging.js';
 export * from './planPush.js';
 export * from './pushBatch.js';
+export * from './rejections.js';

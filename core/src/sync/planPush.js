@@ -2,7 +2,6 @@ import {sumBy} from '../collections.js';
 import {DomainError} from '../errors.js';
 import {mergeLedgers} from '../orders/effects.js';
 import {hasPermission} from '../permissions.js';
-import {idField, timestampField} from '../schemas/fields.js';
 import {LEDGER_TABLES, MUTATION_TYPES} from '../schemas/mutations.js';
 import {planCorrections} from './corrections.js';
 import {addRowsToLedgers} from './ledgers.js';
@@ -10,6 +9,7 @@ import {assertMutationConsistent} from './mutationChecks.js';
 import {assertRule} from './orderChecks.js';
 import {getOrderIds, isRecordTable, isStockAdjustment} from './pushBatch.js';
 import {createRecordMerge} from './recordMerge.js';
+import {createRejection} from './rejections.js';
 
 const REJECTION_STATUSES = {
   forbidden: 403,
@@ -133,30 +133,6 @@ function decideEntry({id, mutation, schemaError}, context) {
   }
   const code = acceptMutation(mutation, orderIds, context);
   return code ? {id, status: 409, code} : {id, status: 200};
-}
-
-/** Returns what the money rows of a parsed mutation come to, or null when it has none. */
-export function getMutationAmount({rows}) {
-  const moneyRows = [rows.payments, rows.cashMovements, rows.orders].find(
-    tableRows => tableRows?.length > 0,
-  );
-  const amount = moneyRows && sumBy(moneyRows, row => row.amount ?? row.total);
-  return Number.isSafeInteger(amount) ? amount : null;
-}
-
-/** Describes an entry of parsePushBatch with the result that it received. */
-export function createRejection({input, mutation}, result, {deviceId, now}) {
-  return {
-    message: '',
-    ...result,
-    deviceId,
-    type: Object.keys(MUTATION_TYPES).find(type => type === input.type) ?? null,
-    userId: idField.safeParse(input.userId).data ?? null,
-    amount: mutation ? getMutationAmount(mutation) : null,
-    createdAt: timestampField.safeParse(input.createdAt).data ?? now,
-    rejectedAt: now,
-    mutationJson: JSON.stringify(input),
-  };
 }
 
 function collectRejections(batch, results, {access, now, knownMutationIds}) {

@@ -98,25 +98,12 @@ function mergeDevices(backupDevices, currentDevices) {
   });
 }
 
-/** For a file without a host state, the books tell which register numbers have printed. */
-async function deriveHostState(executor) {
-  const {lastRegisterNumber} = await executor.queryOne(
-    `SELECT MAX(
-      (SELECT COALESCE(MAX(registerNumber), 0) FROM orders),
-      (SELECT COALESCE(MAX(registerNumber), 0) FROM shifts)
-    ) AS lastRegisterNumber`,
-  );
-  return {deviceId: null, mode: 'standalone', lastRegisterNumber, devices: []};
-}
-
 /**
- * Applies a backup's `hostState` or null, once the books are restored. The device
+ * Applies a backup's `hostState`, once the books are restored. The device
  * takes a new epoch and a register number that has never printed.
  */
 export async function restoreHostState(transaction, hostState, {createId}) {
-  const backup = hostState
-    ? parseOrThrow(hostStateSchema, hostState)
-    : await deriveHostState(transaction);
+  const backup = parseOrThrow(hostStateSchema, hostState);
   const {deviceId, mode} = await getDevice(transaction);
   const store = await getStore(transaction);
   await saveJoinedDevices(

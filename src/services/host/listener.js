@@ -1,12 +1,12 @@
 import {getDevice} from 'database/repositories/device';
-import {createMutex} from '../createMutex';
+import {createTaskQueue} from '../createTaskQueue';
 
 const DEFAULT_PORT = 8470;
 
 /** Keeps the listening socket in step with the device's mode. */
 export function createListener(context, handleConnection) {
   const {database, platform, preferences, changes} = context;
-  const runExclusive = createMutex();
+  const runExclusive = createTaskQueue();
   let server = null;
   let hasFailed = false;
 

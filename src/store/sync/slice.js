@@ -1,8 +1,17 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createAction, createSlice} from '@reduxjs/toolkit';
+import {INITIAL_SYNC_STATUS} from 'services/sync/synchronize';
 
-// PLACEHOLDER
 export const syncSlice = createSlice({
   name: 'sync',
-  initialState: {},
-  reducers: {},
+  initialState: INITIAL_SYNC_STATUS,
+  reducers: {
+    syncStatusChanged: (state, {payload: status}) => status,
+  },
+  selectors: {selectSyncStatus: state => state},
 });
+
+/** The host has no valid session for the user in `payload`, who must sign in again. */
+export const sessionExpired = createAction('sync/sessionExpired');
+
+export const {syncStatusChanged} = syncSlice.actions;
+export const {selectSyncStatus} = syncSlice.selectors;
