@@ -9,9 +9,13 @@ test.each([
   ['manageUsers', ['owner']],
   ['transferData', ['owner']],
 ])('%s is granted to %j', (permission, expectedRoles) => {
-  expect(ROLES.filter(role => hasPermission(role, permission))).toEqual(expectedRoles);
+  expect(ROLES.filter(role => hasPermission(role, permission))).toEqual(
+    expectedRoles,
+  );
 });
 
 test('an archived owner has no permission', () => {
-  expect(() => assertPermission({role: 'owner', archived: true, deletedAt: null}, 'sell')).toThrow('lacks permission');
+  expect(() =>
+    assertPermission({role: 'owner', archived: true, deletedAt: null}, 'sell'),
+  ).toThrow('lacks permission');
 });

@@ -14,7 +14,9 @@ test('every synced column exists', async () => {
   await migrateDatabase(database);
 
   for (const [table, columns] of Object.entries(TABLE_COLUMNS)) {
-    const storedColumns = sqlite.selectAll(`PRAGMA table_info(${table})`).map(column => column.name);
+    const storedColumns = sqlite
+      .selectAll(`PRAGMA table_info(${table})`)
+      .map(column => column.name);
     expect(storedColumns).toEqual(expect.arrayContaining(columns));
   }
 });
@@ -33,5 +35,7 @@ test('a failed migration leaves no table behind', async () => {
 test('a database from a newer release is refused', async () => {
   sqlite.selectAll('PRAGMA user_version = 999');
 
-  await expect(migrateDatabase(database)).rejects.toMatchObject({code: 'databaseTooNew'});
+  await expect(migrateDatabase(database)).rejects.toMatchObject({
+    code: 'databaseTooNew',
+  });
 });

@@ -27,5 +27,10 @@ export function useStoredDraft(name, createDraft) {
     }
   }, [preferences, key, draft]);
 
-  return {draft, setDraft, isResumed, clearDraft: () => preferences.setPreference(key, null, {isSilent: true})};
+  return {
+    draft,
+    setDraft,
+    isResumed,
+    clearDraft: () => preferences.setPreference(key, null, {isSilent: true}),
+  };
 }

@@ -1,14 +1,25 @@
 import fc from 'fast-check';
 import {sumBy} from '../collections.js';
-import {allocateAmount, calculatePercentage, roundToIncrement} from './arithmetic.js';
+import {
+  allocateAmount,
+  calculatePercentage,
+  roundToIncrement,
+} from './arithmetic.js';
 
-const weightsArbitrary = fc.array(fc.integer({min: 1, max: 1e11}), {minLength: 1, maxLength: 20});
+const weightsArbitrary = fc.array(fc.integer({min: 1, max: 1e11}), {
+  minLength: 1,
+  maxLength: 20,
+});
 
 test('allocated shares sum to the amount', () => {
   fc.assert(
-    fc.property(fc.integer({min: 0, max: 1e12}), weightsArbitrary, (amount, weights) => {
-      expect(sumBy(allocateAmount(amount, weights), Number)).toBe(amount);
-    }),
+    fc.property(
+      fc.integer({min: 0, max: 1e12}),
+      weightsArbitrary,
+      (amount, weights) => {
+        expect(sumBy(allocateAmount(amount, weights), Number)).toBe(amount);
+      },
+    ),
   );
 });
 

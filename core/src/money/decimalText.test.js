@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import {getCurrencyExponent} from './currencies.js';
-import {formatDecimal, MAX_AMOUNT, parseAmount, parsePercent} from './decimalText.js';
+import {
+  formatDecimal,
+  MAX_AMOUNT,
+  parseAmount,
+  parsePercent,
+} from './decimalText.js';
 
 describe('parseAmount', () => {
   test.each([
@@ -13,22 +18,36 @@ describe('parseAmount', () => {
     expect(parseAmount(text, getCurrencyExponent(currency))).toBe(expected);
   });
 
-  test.each(['', '.', '1,000', '1.2.3', '-1', '1e3', '99999999999'])('refuses %j', text => {
-    expect(parseAmount(text, 2)).toBeNull();
-  });
+  test.each(['', '.', '1,000', '1.2.3', '-1', '1e3', '99999999999'])(
+    'refuses %j',
+    text => {
+      expect(parseAmount(text, 2)).toBeNull();
+    },
+  );
 
   test('inverts formatDecimal', () => {
     fc.assert(
-      fc.property(fc.integer({min: 0, max: MAX_AMOUNT}), fc.constantFrom(0, 2, 3), (amount, exponent) => {
-        expect(parseAmount(formatDecimal(amount, exponent), exponent)).toBe(amount);
-      }),
+      fc.property(
+        fc.integer({min: 0, max: MAX_AMOUNT}),
+        fc.constantFrom(0, 2, 3),
+        (amount, exponent) => {
+          expect(parseAmount(formatDecimal(amount, exponent), exponent)).toBe(
+            amount,
+          );
+        },
+      ),
     );
   });
 
   test('returns null or a safe integer for any text', () => {
-    const textArbitrary = fc.oneof(fc.string({unit: 'binary'}), fc.stringMatching(/^[\d.,\s-]*$/));
+    const textArbitrary = fc.oneof(
+      fc.string({unit: 'binary'}),
+      fc.stringMatching(/^[\d.,\s-]*$/),
+    );
     fc.assert(
-      fc.property(textArbitrary, text => Number.isSafeInteger(parseAmount(text, 2) ?? 0)),
+      fc.property(textArbitrary, text =>
+        Number.isSafeInteger(parseAmount(text, 2) ?? 0),
+      ),
       {numRuns: 2000},
     );
   });

@@ -121,7 +121,12 @@ export function FormDialog({
     <Dialog
       {...dialogProps}
       onClose={cancel}
-      notice={<>{summary}<FormError form={form} /></>}
+      notice={
+        <>
+          {summary}
+          <FormError form={form} />
+        </>
+      }
       actions={[
         ...extraActions,
         {title: t('common.cancel'), onPress: cancel},

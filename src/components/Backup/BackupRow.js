@@ -20,7 +20,10 @@ export function BackupRow({backup, isDisabled, onSend, onRestore}) {
       <Column style={styles.text}>
         <Text variant="label">{name}</Text>
         <Text variant="caption" color="textSecondary">
-          {`${t(`backup.reasons.${backup.reason}`)} · ${formatFileSize(backup.size, formatNumber)}`}
+          {`${t(`backup.reasons.${backup.reason}`)} · ${formatFileSize(
+            backup.size,
+            formatNumber,
+          )}`}
         </Text>
       </Column>
       <Row>

@@ -33,7 +33,10 @@ function CopyCard({lastCopy, sending}) {
       />
       <Text color="textSecondary">{t('backup.copyHint')}</Text>
       {sending.isPending && (
-        <ProgressBar label={t('backup.writingFile')} progress={sending.progress} />
+        <ProgressBar
+          label={t('backup.writingFile')}
+          progress={sending.progress}
+        />
       )}
       <SendButtons
         isDisabled={sending.isPending}
@@ -52,7 +55,10 @@ function BackupListCard({backups, sending, canRestore}) {
     <Card title={t('backup.listTitle')}>
       <Text color="textSecondary">{t('backup.listHint')}</Text>
       {manualBackup.isPending && (
-        <ProgressBar label={t('backup.backingUp')} progress={manualBackup.progress} />
+        <ProgressBar
+          label={t('backup.backingUp')}
+          progress={manualBackup.progress}
+        />
       )}
       <Row isWrapping>
         <Button
@@ -71,7 +77,9 @@ function BackupListCard({backups, sending, canRestore}) {
         )}
       </Row>
       {!canRestore && <Banner message={t('errors.restoreOnClient')} />}
-      {backups.length === 0 && <Banner tone="neutral" message={t('backup.noBackups')} />}
+      {backups.length === 0 && (
+        <Banner tone="neutral" message={t('backup.noBackups')} />
+      )}
       {backups.map(backup => (
         <Fragment key={backup.path}>
           <Divider />

@@ -26,7 +26,13 @@ function ReorderLists({query, selectedId, onSelect}) {
     <QueryList
       query={query}
       extraData={selectedId}
-      emptyState={<EmptyState icon={PackageCheck} title={t('deliveries.nothingToOrderTitle')} message={t('deliveries.nothingToOrderMessage')} />}
+      emptyState={
+        <EmptyState
+          icon={PackageCheck}
+          title={t('deliveries.nothingToOrderTitle')}
+          message={t('deliveries.nothingToOrderMessage')}
+        />
+      }
       renderItem={({item}) => (
         <ListRow
           title={item.supplierName ?? t('deliveries.noSupplier')}
@@ -45,12 +51,22 @@ function DeliveryHistory({selectedId, onSelect}) {
     <QueryList
       query={usePagedServiceQuery('deliveries', 'listDeliveries')}
       extraData={selectedId}
-      emptyState={<EmptyState icon={Truck} title={t('deliveries.emptyTitle')} message={t('deliveries.emptyMessage')} />}
+      emptyState={
+        <EmptyState
+          icon={Truck}
+          title={t('deliveries.emptyTitle')}
+          message={t('deliveries.emptyMessage')}
+        />
+      }
       renderItem={({item}) => (
         <ListRow
           title={item.supplierName ?? t('deliveries.noSupplier')}
-          subtitle={[formatMoment(item), item.reference].filter(Boolean).join(' · ')}
-          trailing={<Text weight="SemiBold">{formatMoney(item.totalCost)}</Text>}
+          subtitle={[formatMoment(item), item.reference]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={
+            <Text weight="SemiBold">{formatMoney(item.totalCost)}</Text>
+          }
           isSelected={item.id === selectedId}
           onPress={() => onSelect(item.id)}
         />
@@ -66,15 +82,23 @@ export function DeliveriesScreen() {
   const {selectedId: selection, select, onBack} = useSelection();
   const [tab, setTab] = useState('reorder');
   const reorderQuery = useServiceQuery('deliveries', 'getReorderLists');
-  const shownId = selection?.id ?? (isWide && tab === 'reorder' ? reorderQuery.data?.[0]?.id : null);
+  const shownId =
+    selection?.id ??
+    (isWide && tab === 'reorder' ? reorderQuery.data?.[0]?.id : null);
   const reorderList = reorderQuery.data?.find(list => list.id === shownId);
-  const receiveAction = {icon: PackagePlus, title: t('deliveries.receiveGoods'), onPress: () => navigation.navigate(ROUTES.ReceiveGoods)};
+  const receiveAction = {
+    icon: PackagePlus,
+    title: t('deliveries.receiveGoods'),
+    onPress: () => navigation.navigate(ROUTES.ReceiveGoods),
+  };
 
   function renderDetail() {
     if (selection?.tab === 'history') {
       return <DeliveryDetail id={shownId} onBack={onBack} />;
     }
-    return reorderList && <ReorderListDetail list={reorderList} onBack={onBack} />;
+    return (
+      reorderList && <ReorderListDetail list={reorderList} onBack={onBack} />
+    );
   }
 
   const listProps = {selectedId: shownId, onSelect: id => select({tab, id})};
@@ -83,16 +107,39 @@ export function DeliveriesScreen() {
       listWidth={400}
       list={
         <>
-          <ScreenHeader title={t('deliveries.title')} onBack={navigation.goBack} />
-          <Column gap={12} style={[styles.toolbar, {paddingHorizontal: gutter}]}>
+          <ScreenHeader
+            title={t('deliveries.title')}
+            onBack={navigation.goBack}
+          />
+          <Column
+            gap={12}
+            style={[styles.toolbar, {paddingHorizontal: gutter}]}>
             <Button variant="primary" {...receiveAction} />
-            <Tabs label={t('deliveries.title')} value={tab} onChange={setTab} options={['reorder', 'history'].map(value => ({value, label: t(`deliveries.tabs.${value}`)}))} />
+            <Tabs
+              label={t('deliveries.title')}
+              value={tab}
+              onChange={setTab}
+              options={['reorder', 'history'].map(value => ({
+                value,
+                label: t(`deliveries.tabs.${value}`),
+              }))}
+            />
           </Column>
-          {tab === 'reorder' ? <ReorderLists query={reorderQuery} {...listProps} /> : <DeliveryHistory {...listProps} />}
+          {tab === 'reorder' ? (
+            <ReorderLists query={reorderQuery} {...listProps} />
+          ) : (
+            <DeliveryHistory {...listProps} />
+          )}
         </>
       }
       detail={renderDetail()}
-      placeholder={<EmptyState icon={Truck} title={t('deliveries.placeholderTitle')} message={t('deliveries.placeholderMessage')} />}
+      placeholder={
+        <EmptyState
+          icon={Truck}
+          title={t('deliveries.placeholderTitle')}
+          message={t('deliveries.placeholderMessage')}
+        />
+      }
     />
   );
 }

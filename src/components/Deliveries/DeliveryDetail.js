@@ -13,7 +13,10 @@ export function DeliveryDetail({id, onBack}) {
   const {t, formatMoment, formatMoney, formatNumber} = useLocalization();
   const navigation = useNavigation();
   const query = useServiceQuery('deliveries', 'getDelivery', {id});
-  const printLabels = lines => navigation.navigate(ROUTES.Labels, {productIds: lines.map(line => line.productId)});
+  const printLabels = lines =>
+    navigation.navigate(ROUTES.Labels, {
+      productIds: lines.map(line => line.productId),
+    });
 
   return (
     <QueryState query={query}>
@@ -21,16 +24,34 @@ export function DeliveryDetail({id, onBack}) {
         <>
           <ScreenHeader
             title={delivery.supplierName ?? t('deliveries.noSupplier')}
-            subtitle={[formatMoment(delivery), delivery.userName, delivery.reference].filter(Boolean).join(' · ')}
+            subtitle={[
+              formatMoment(delivery),
+              delivery.userName,
+              delivery.reference,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             onBack={onBack}
           />
           <LineEditor
-            summary={{label: t('deliveries.totalCost'), value: formatMoney(delivery.totalCost)}}
-            action={{variant: 'secondary', icon: Tags, title: t('labels.title'), onPress: () => printLabels(delivery.lines)}}>
+            summary={{
+              label: t('deliveries.totalCost'),
+              value: formatMoney(delivery.totalCost),
+            }}
+            action={{
+              variant: 'secondary',
+              icon: Tags,
+              title: t('labels.title'),
+              onPress: () => printLabels(delivery.lines),
+            }}>
             <LineList
               lines={delivery.lines}
               renderItem={({item: {nameSnapshot, qty, unitCost}}) => (
-                <EditorLine name={nameSnapshot} description={`${formatNumber(qty)} × ${formatMoney(unitCost)}`}>
+                <EditorLine
+                  name={nameSnapshot}
+                  description={`${formatNumber(qty)} × ${formatMoney(
+                    unitCost,
+                  )}`}>
                   <Text weight="SemiBold">{formatMoney(qty * unitCost)}</Text>
                 </EditorLine>
               )}

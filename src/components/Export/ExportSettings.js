@@ -51,7 +51,10 @@ export function ExportSettings() {
       <Card title={t('backup.exportAllTitle')}>
         <Text color="textSecondary">{t('backup.exportAllHint')}</Text>
         {jsonSending.isPending && (
-          <ProgressBar label={t('backup.writingFile')} progress={jsonSending.progress} />
+          <ProgressBar
+            label={t('backup.writingFile')}
+            progress={jsonSending.progress}
+          />
         )}
         <SendButtons
           isDisabled={isDisabled}
@@ -64,7 +67,11 @@ export function ExportSettings() {
           {tables.map(table => (
             <Fragment key={table}>
               <Divider />
-              <TableRow table={table} sending={csvSending} isDisabled={isDisabled} />
+              <TableRow
+                table={table}
+                sending={csvSending}
+                isDisabled={isDisabled}
+              />
             </Fragment>
           ))}
         </Card>

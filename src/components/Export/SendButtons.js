@@ -15,7 +15,11 @@ export function SendButtons({name, isDisabled, onSend}) {
         const title = t(`backup.destinations.${destination}`);
         const props = {icon, isDisabled, onPress: () => onSend(destination)};
         return name ? (
-          <IconButton key={destination} label={`${title}: ${name}`} {...props} />
+          <IconButton
+            key={destination}
+            label={`${title}: ${name}`}
+            {...props}
+          />
         ) : (
           <Button key={destination} title={title} {...props} />
         );

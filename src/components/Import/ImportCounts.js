@@ -21,8 +21,14 @@ export function ImportCounts({summary}) {
         return (
           <Column
             key={name}
-            style={[styles.tile, isPhone && styles.phoneTile, isWarning && styles.warningTile]}>
-            <Text variant="caption" color={isWarning ? 'warning' : 'textSecondary'}>
+            style={[
+              styles.tile,
+              isPhone && styles.phoneTile,
+              isWarning && styles.warningTile,
+            ]}>
+            <Text
+              variant="caption"
+              color={isWarning ? 'warning' : 'textSecondary'}>
               {t(`importing.${name}`)}
             </Text>
             <Text

@@ -17,7 +17,11 @@ const DIALOG_WIDTH = 760;
 
 /** A query would compare the whole file again after each commit of the import. */
 function usePreview(table, columns) {
-  const {mutate, data, error} = useServiceMutation('importing', 'previewImport', {gcTime: 0});
+  const {mutate, data, error} = useServiceMutation(
+    'importing',
+    'previewImport',
+    {gcTime: 0},
+  );
   useEffect(() => mutate({table, columns}), [mutate, table, columns]);
   return {summary: data, error};
 }
@@ -30,12 +34,18 @@ function ResultDialog({summary, ...dialogProps}) {
       {...dialogProps}
       hasList={hasErrors}
       actions={[
-        {title: t('common.done'), variant: 'primary', onPress: () => dialogProps.onClose()},
+        {
+          title: t('common.done'),
+          variant: 'primary',
+          onPress: () => dialogProps.onClose(),
+        },
       ]}>
       <Column gap={12} style={hasErrors && styles.inset}>
         <Banner
           tone="success"
-          message={t(hasErrors ? 'importing.finishedWithErrors' : 'importing.finished')}
+          message={t(
+            hasErrors ? 'importing.finishedWithErrors' : 'importing.finished',
+          )}
         />
         <ImportCounts summary={summary} />
       </Column>
@@ -59,7 +69,10 @@ function PreviewTabs({preview: {summary, error}, ...chooserProps}) {
     <>
       <Tabs
         label={t('importing.tabsLabel')}
-        options={tabs.map(value => ({value, label: t(`importing.${value}Tab`)}))}
+        options={tabs.map(value => ({
+          value,
+          label: t(`importing.${value}Tab`),
+        }))}
         value={tab}
         onChange={setChosenTab}
         contentStyle={styles.inset}
@@ -68,7 +81,10 @@ function PreviewTabs({preview: {summary, error}, ...chooserProps}) {
       {tab === 'errors' && <ErrorList errors={summary.errors} />}
       {tab === 'sample' &&
         (summary ? (
-          <SampleList rows={summary.sampleRows} hasPrice={'price' in chooserProps.columns} />
+          <SampleList
+            rows={summary.sampleRows}
+            hasPrice={'price' in chooserProps.columns}
+          />
         ) : (
           <LoadingState />
         ))}
@@ -77,7 +93,12 @@ function PreviewTabs({preview: {summary, error}, ...chooserProps}) {
 }
 
 /** Previews and imports a file that `importing.chooseFile` has read. */
-export function ImportDialog({fileName, table, columns: matchedColumns, onClose}) {
+export function ImportDialog({
+  fileName,
+  table,
+  columns: matchedColumns,
+  onClose,
+}) {
   const {t, formatError, formatNumber} = useLocalization();
   const [columns, setColumns] = useState(matchedColumns);
   const preview = usePreview(table, columns);
@@ -103,13 +124,19 @@ export function ImportDialog({fileName, table, columns: matchedColumns, onClose}
       onClose={importing.isPending ? () => {} : onClose}
       notice={
         importing.isPending ? (
-          <ProgressBar label={t('importing.importing')} progress={importing.progress} />
+          <ProgressBar
+            label={t('importing.importing')}
+            progress={importing.progress}
+          />
         ) : (
           error && <Banner tone="danger" message={formatError(error)} />
         )
       }
       actions={[
-        !importing.isPending && {title: t('common.cancel'), onPress: () => onClose()},
+        !importing.isPending && {
+          title: t('common.cancel'),
+          onPress: () => onClose(),
+        },
         {
           title:
             count > 0
@@ -124,7 +151,10 @@ export function ImportDialog({fileName, table, columns: matchedColumns, onClose}
       <Column style={styles.inset}>
         <ImportCounts summary={summary} />
       </Column>
-      <PreviewTabs {...{preview, table, matchedColumns, columns}} onChange={setColumns} />
+      <PreviewTabs
+        {...{preview, table, matchedColumns, columns}}
+        onChange={setColumns}
+      />
     </Dialog>
   );
 }

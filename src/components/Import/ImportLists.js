@@ -8,8 +8,11 @@ import {formatRowError} from 'services/importing/formatRowError';
 
 function SampleRow({values, hasPrice}) {
   const {t, formatMoney, formatNumber} = useLocalization();
-  const {name, sku, barcode, category, contact, email, phone, price, stock} = values;
-  const details = [sku, barcode, category, contact, email, phone].filter(Boolean);
+  const {name, sku, barcode, category, contact, email, phone, price, stock} =
+    values;
+  const details = [sku, barcode, category, contact, email, phone].filter(
+    Boolean,
+  );
   return (
     <Row gap={16} style={styles.row}>
       <Column isFlexible>
@@ -25,7 +28,11 @@ function SampleRow({values, hasPrice}) {
       <Column align="flex-end" style={styles.amounts}>
         {hasPrice && (
           <Text variant="label" align="right">
-            {typeof price === 'number' ? formatMoney(price) : t(price === null ? 'importing.askedPrice' : 'importing.noPrice')}
+            {typeof price === 'number'
+              ? formatMoney(price)
+              : t(
+                  price === null ? 'importing.askedPrice' : 'importing.noPrice',
+                )}
           </Text>
         )}
         {stock !== undefined && (
@@ -67,14 +74,23 @@ export function SampleList({rows, hasPrice}) {
   return (
     <LineList
       data={rows}
-      renderItem={({item}) => <SampleRow values={item.values} hasPrice={hasPrice} />}
-      ListEmptyComponent={<Text color="textSecondary">{t('importing.noSampleRows')}</Text>}
+      renderItem={({item}) => (
+        <SampleRow values={item.values} hasPrice={hasPrice} />
+      )}
+      ListEmptyComponent={
+        <Text color="textSecondary">{t('importing.noSampleRows')}</Text>
+      }
     />
   );
 }
 
 export function ErrorList({errors}) {
-  return <LineList data={errors} renderItem={({item}) => <ErrorRow error={item} />} />;
+  return (
+    <LineList
+      data={errors}
+      renderItem={({item}) => <ErrorRow error={item} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -49,7 +49,10 @@ function KindCard({kind}) {
         </Column>
       </Row>
       {opening.error && (
-        <Banner tone="danger" message={formatError(opening.error, 'fileUnreadable')} />
+        <Banner
+          tone="danger"
+          message={formatError(opening.error, 'fileUnreadable')}
+        />
       )}
       <Row isWrapping>
         <Button

@@ -132,7 +132,10 @@ export function OrderList({customerId, selectedId, onSelect}) {
 
   return (
     <>
-      <ScreenHeader title={t('navigation.Orders')} subtitle={customerId && query.data?.[0]?.customerName} onBack={customerId && goBack}>
+      <ScreenHeader
+        title={t('navigation.Orders')}
+        subtitle={customerId && query.data?.[0]?.customerName}
+        onBack={customerId && goBack}>
         {isPhone && (
           <IconButton
             icon={ListFilter}

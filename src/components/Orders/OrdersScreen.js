@@ -10,7 +10,13 @@ export function OrdersScreen({route}) {
   const {selectedId, select, clearSelection, onBack} = useSelection();
   return (
     <ListDetail
-      list={<OrderList customerId={route.params?.customerId} selectedId={selectedId} onSelect={select} />}
+      list={
+        <OrderList
+          customerId={route.params?.customerId}
+          selectedId={selectedId}
+          onSelect={select}
+        />
+      }
       detail={
         selectedId && (
           <OrderDetail

@@ -15,16 +15,22 @@ export function LineEditor({toolbar, summary, action, error, children}) {
     <>
       <Column isFlexible gap={12} style={{paddingHorizontal: gutter}}>
         {toolbar}
-        <Column isFlexible style={styles.list}>{children}</Column>
+        <Column isFlexible style={styles.list}>
+          {children}
+        </Column>
       </Column>
       <Column gap={12} style={[styles.footer, {paddingHorizontal: gutter}]}>
         {error && <Banner tone="danger" message={formatError(error)} />}
         <Row gap={16}>
           <Column isFlexible>
-            <Text variant="caption" color="textSecondary">{summary.label}</Text>
+            <Text variant="caption" color="textSecondary">
+              {summary.label}
+            </Text>
             <Text variant="heading">{summary.value}</Text>
           </Column>
-          {action && <Button variant="primary" style={styles.action} {...action} />}
+          {action && (
+            <Button variant="primary" style={styles.action} {...action} />
+          )}
         </Row>
       </Column>
     </>
@@ -38,21 +44,43 @@ export function EditorLine({name, description, onRemove, children}) {
   return (
     <Row isWrapping justify="flex-end" style={styles.line}>
       <Column style={styles.name}>
-        <Text variant="label" numberOfLines={2}>{name}</Text>
-        {description ? <Text variant="caption" color="textSecondary">{description}</Text> : null}
+        <Text variant="label" numberOfLines={2}>
+          {name}
+        </Text>
+        {description ? (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
       </Column>
       <Row align="flex-start">
         {children}
-        {onRemove && <IconButton icon={X} variant="link" label={t('productEntry.remove', {name})} onPress={onRemove} />}
+        {onRemove && (
+          <IconButton
+            icon={X}
+            variant="link"
+            label={t('productEntry.remove', {name})}
+            onPress={onRemove}
+          />
+        )}
       </Row>
     </Row>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
-  list: {backgroundColor: colors.card, borderRadius: RADIUS.medium, overflow: 'hidden'},
+  list: {
+    backgroundColor: colors.card,
+    borderRadius: RADIUS.medium,
+    overflow: 'hidden',
+  },
   footer: {paddingVertical: 12},
   action: {minWidth: 160, flexShrink: 1},
-  line: {paddingVertical: 8, paddingLeft: 8, borderBottomWidth: 1, borderBottomColor: colors.divider},
+  line: {
+    paddingVertical: 8,
+    paddingLeft: 8,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   name: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
 }));

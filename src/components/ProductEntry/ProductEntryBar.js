@@ -25,8 +25,17 @@ export function ProductEntryBar({onProduct}) {
   const [code, setCode] = useState('');
 
   function chooseProduct(matches) {
-    const options = matches.map(product => ({value: product, label: product.name, description: product.sku}));
-    return matches.length === 1 ? matches[0] : openDialog(MenuDialog, {title: t('productEntry.whichProduct'), options});
+    const options = matches.map(product => ({
+      value: product,
+      label: product.name,
+      description: product.sku,
+    }));
+    return matches.length === 1
+      ? matches[0]
+      : openDialog(MenuDialog, {
+          title: t('productEntry.whichProduct'),
+          options,
+        });
   }
 
   function reportProduct(product) {
@@ -38,9 +47,14 @@ export function ProductEntryBar({onProduct}) {
   async function enterCode(enteredCode) {
     setCode('');
     try {
-      const matches = await products.findProductsByCode({actorId: user.id, code: enteredCode});
+      const matches = await products.findProductsByCode({
+        actorId: user.id,
+        code: enteredCode,
+      });
       if (matches.length === 0) {
-        showToast(t('productEntry.unknownCode', {code: enteredCode}), {isError: true});
+        showToast(t('productEntry.unknownCode', {code: enteredCode}), {
+          isError: true,
+        });
       } else {
         reportProduct(await chooseProduct(matches));
       }
@@ -50,8 +64,25 @@ export function ProductEntryBar({onProduct}) {
   }
 
   const actions = [
-    {icon: ScanBarcode, title: t('productEntry.scan'), onPress: () => openDialog(ScanDialog, {title: t('productEntry.scan'), onCode: enterCode})},
-    {icon: Search, title: t('productEntry.find'), onPress: async () => reportProduct(await openDialog(ProductPickerDialog, {title: t('productEntry.find')}))},
+    {
+      icon: ScanBarcode,
+      title: t('productEntry.scan'),
+      onPress: () =>
+        openDialog(ScanDialog, {
+          title: t('productEntry.scan'),
+          onCode: enterCode,
+        }),
+    },
+    {
+      icon: Search,
+      title: t('productEntry.find'),
+      onPress: async () =>
+        reportProduct(
+          await openDialog(ProductPickerDialog, {
+            title: t('productEntry.find'),
+          }),
+        ),
+    },
   ];
 
   return (
@@ -67,10 +98,18 @@ export function ProductEntryBar({onProduct}) {
           autoCapitalize="none"
           autoCorrect={false}
           submitBehavior="submit"
-          onSubmitEditing={({nativeEvent: {text}}) => text.trim() && enterCode(text)}
+          onSubmitEditing={({nativeEvent: {text}}) =>
+            text.trim() && enterCode(text)
+          }
         />
       </Column>
-      {actions.map(({title, ...action}) => (isPhone ? <IconButton key={title} label={title} {...action} /> : <Button key={title} title={title} {...action} />))}
+      {actions.map(({title, ...action}) =>
+        isPhone ? (
+          <IconButton key={title} label={title} {...action} />
+        ) : (
+          <Button key={title} title={title} {...action} />
+        ),
+      )}
     </Row>
   );
 }

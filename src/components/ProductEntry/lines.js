@@ -1,6 +1,8 @@
 /** Returns `lines` with `changes` applied to one product's line. */
 export function updateLine(lines, productId, changes) {
-  return lines.map(line => (line.productId === productId ? {...line, ...changes} : line));
+  return lines.map(line =>
+    line.productId === productId ? {...line, ...changes} : line,
+  );
 }
 
 export function removeLine(lines, productId) {
@@ -9,8 +11,12 @@ export function removeLine(lines, productId) {
 
 /** Adds 1 to `field` of the line of `newLine.productId`, creating it if needed, and moves it to the top. */
 export function incrementLine(lines, newLine, field) {
-  const line = lines.find(({productId}) => productId === newLine.productId) ?? newLine;
-  return [{...line, [field]: (line[field] || 0) + 1}, ...removeLine(lines, newLine.productId)];
+  const line =
+    lines.find(({productId}) => productId === newLine.productId) ?? newLine;
+  return [
+    {...line, [field]: (line[field] || 0) + 1},
+    ...removeLine(lines, newLine.productId),
+  ];
 }
 
 export const getLineKey = line => line.productId;

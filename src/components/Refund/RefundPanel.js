@@ -24,7 +24,9 @@ function ReturnedItems({draft}) {
       </Text>
       <ScrollView contentContainerStyle={styles.items}>
         {lines.length === 0 && (
-          <Text color="textSecondary">{t('orders.refundForm.chooseItems')}</Text>
+          <Text color="textSecondary">
+            {t('orders.refundForm.chooseItems')}
+          </Text>
         )}
         {lines.map(({id, nameSnapshot, selection}) => (
           <Text key={id} numberOfLines={1}>

@@ -86,7 +86,10 @@ export function RefundTendersDialog({total, tenders, payments, onClose}) {
       title: t('orders.refundForm.addGiftCard'),
     });
     const giftCard = code && (await giftCards.findGiftCardByCode({code}));
-    if (giftCard && fields.every(({giftCardId}) => giftCardId !== giftCard.id)) {
+    if (
+      giftCard &&
+      fields.every(({giftCardId}) => giftCardId !== giftCard.id)
+    ) {
       append({
         method: 'gift_card',
         giftCardId: giftCard.id,
@@ -141,4 +144,6 @@ export function RefundTendersDialog({total, tenders, payments, onClose}) {
   );
 }
 
-const styles = StyleSheet.create({fullAmount: {minHeight: 44, marginRight: -8}});
+const styles = StyleSheet.create({
+  fullAmount: {minHeight: 44, marginRight: -8},
+});

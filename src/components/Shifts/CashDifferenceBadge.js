@@ -9,5 +9,9 @@ export function CashDifferenceBadge({difference}) {
     return <Badge tone="success" icon={Check} label={t('shifts.balanced')} />;
   }
   const amount = formatMoney(Math.abs(difference));
-  return difference < 0 ? <Badge tone="danger" label={t('shifts.short', {amount})} /> : <Badge tone="warning" label={t('shifts.over', {amount})} />;
+  return difference < 0 ? (
+    <Badge tone="danger" label={t('shifts.short', {amount})} />
+  ) : (
+    <Badge tone="warning" label={t('shifts.over', {amount})} />
+  );
 }

@@ -15,8 +15,20 @@ export function OpenShiftDialog({onClose}) {
     onSubmit: async values => onClose(await openShift(values)),
   });
   return (
-    <FormDialog form={form} title={t('shifts.openShift')} submitTitle={t('shifts.openShift')} onClose={onClose}>
-      <FormField form={form} name="openingFloat" component={MoneyField} label={t('shifts.drawerLines.openingFloat')} hint={t('shifts.floatHint')} autoFocus onSubmitEditing={form.submit} />
+    <FormDialog
+      form={form}
+      title={t('shifts.openShift')}
+      submitTitle={t('shifts.openShift')}
+      onClose={onClose}>
+      <FormField
+        form={form}
+        name="openingFloat"
+        component={MoneyField}
+        label={t('shifts.drawerLines.openingFloat')}
+        hint={t('shifts.floatHint')}
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
     </FormDialog>
   );
 }
@@ -38,8 +50,20 @@ export function CashMovementDialog({kind, onClose}) {
   const title = t(`shifts.${kind}.title`);
   return (
     <FormDialog form={form} title={title} submitTitle={title} onClose={onClose}>
-      <FormField form={form} name="amount" component={MoneyField} label={t('shifts.amount')} autoFocus />
-      <FormField form={form} name="reason" label={t('shifts.reason')} placeholder={t(`shifts.${kind}.example`)} onSubmitEditing={form.submit} />
+      <FormField
+        form={form}
+        name="amount"
+        component={MoneyField}
+        label={t('shifts.amount')}
+        autoFocus
+      />
+      <FormField
+        form={form}
+        name="reason"
+        label={t('shifts.reason')}
+        placeholder={t(`shifts.${kind}.example`)}
+        onSubmitEditing={form.submit}
+      />
     </FormDialog>
   );
 }

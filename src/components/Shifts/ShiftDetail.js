@@ -14,7 +14,14 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {createShiftDocument, createShiftPrintJob, formatShiftRow, getShiftFacts, getShiftSections, getShiftTitle} from 'services/shifts/report';
+import {
+  createShiftDocument,
+  createShiftPrintJob,
+  formatShiftRow,
+  getShiftFacts,
+  getShiftSections,
+  getShiftTitle,
+} from 'services/shifts/report';
 import {drawerOpenRequested, printRequested} from 'store/printing/slice';
 import {useLayout} from 'theme';
 import {CashDifferenceBadge} from './CashDifferenceBadge';
@@ -38,11 +45,26 @@ function DrawerActions({shiftId, isOwnShift}) {
     <Row isWrapping>
       {isOwnShift && (
         <>
-          <Button icon={ArrowDownToLine} title={t('shifts.pay_in.title')} style={styles.action} onPress={() => moveCash('pay_in')} />
-          <Button icon={ArrowUpFromLine} title={t('shifts.pay_out.title')} style={styles.action} onPress={() => moveCash('pay_out')} />
+          <Button
+            icon={ArrowDownToLine}
+            title={t('shifts.pay_in.title')}
+            style={styles.action}
+            onPress={() => moveCash('pay_in')}
+          />
+          <Button
+            icon={ArrowUpFromLine}
+            title={t('shifts.pay_out.title')}
+            style={styles.action}
+            onPress={() => moveCash('pay_out')}
+          />
         </>
       )}
-      <Button variant="primary" title={t('shifts.closeShift')} style={styles.action} onPress={startClosing} />
+      <Button
+        variant="primary"
+        title={t('shifts.closeShift')}
+        style={styles.action}
+        onPress={startClosing}
+      />
     </Row>
   );
 }
@@ -54,12 +76,20 @@ function ShiftOverview({shift, isOwnShift}) {
   return (
     <Card gap={16}>
       <Column>
-        <Text color="textSecondary">{t(closing ? 'shifts.countedCash' : 'shifts.expectedCash')}</Text>
+        <Text color="textSecondary">
+          {t(closing ? 'shifts.countedCash' : 'shifts.expectedCash')}
+        </Text>
         <Row isWrapping gap={12}>
-          <Text variant="display" testID="drawerAmount">{formatMoney(closing?.countedCash ?? expectedCash)}</Text>
+          <Text variant="display" testID="drawerAmount">
+            {formatMoney(closing?.countedCash ?? expectedCash)}
+          </Text>
           {closing && <CashDifferenceBadge difference={cashDifference} />}
         </Row>
-        {getShiftFacts(shift, localizer).map(fact => <Text key={fact} color="textSecondary">{fact}</Text>)}
+        {getShiftFacts(shift, localizer).map(fact => (
+          <Text key={fact} color="textSecondary">
+            {fact}
+          </Text>
+        ))}
       </Column>
       {!closing && <DrawerActions shiftId={shift.id} isOwnShift={isOwnShift} />}
     </Card>
@@ -72,19 +102,30 @@ function ShiftReport({shift, isOwnShift, onBack}) {
   const {store} = useShop();
   const dispatch = useDispatch();
   const [printer] = usePreference('printer');
-  const printSlip = () => dispatch(printRequested(createShiftPrintJob(shift, store.name, localizer)));
+  const printSlip = () =>
+    dispatch(printRequested(createShiftPrintJob(shift, store.name, localizer)));
 
   return (
     <>
       <ScreenHeader title={getShiftTitle(shift, localizer)} onBack={onBack}>
-        <DocumentActions isCompact={isPhone} getDocument={async () => createShiftDocument(shift, localizer)} onPrint={printer ? printSlip : undefined} />
+        <DocumentActions
+          isCompact={isPhone}
+          getDocument={async () => createShiftDocument(shift, localizer)}
+          onPrint={printer ? printSlip : undefined}
+        />
       </ScreenHeader>
       <ScreenBody>
         <ShiftOverview shift={shift} isOwnShift={isOwnShift} />
         <Row isWrapping gap={16} align="stretch">
           {getShiftSections(shift, localizer).map(({title, rows}) => (
             <Card key={title} title={title} gap={8} style={styles.section}>
-              {rows.map((row, index) => <ValueRow key={index} isStrong={row.isTotal} {...formatShiftRow(row, localizer)} />)}
+              {rows.map((row, index) => (
+                <ValueRow
+                  key={index}
+                  isStrong={row.isTotal}
+                  {...formatShiftRow(row, localizer)}
+                />
+              ))}
             </Card>
           ))}
         </Row>
@@ -95,7 +136,11 @@ function ShiftReport({shift, isOwnShift, onBack}) {
 
 export function ShiftDetail({shiftId, ...props}) {
   const query = useServiceQuery('shifts', 'getShift', {shiftId});
-  return <QueryState query={query}>{shift => <ShiftReport shift={shift} {...props} />}</QueryState>;
+  return (
+    <QueryState query={query}>
+      {shift => <ShiftReport shift={shift} {...props} />}
+    </QueryState>
+  );
 }
 
 const styles = StyleSheet.create({

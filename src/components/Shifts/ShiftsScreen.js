@@ -17,12 +17,21 @@ import {ShiftDetail} from './ShiftDetail';
 
 function ShiftRow({shift, isSelected, onPress}) {
   const {t, formatMoment} = useLocalization();
-  const {closingId, printedNumber, locationName, userName, cashDifference} = shift;
+  const {closingId, printedNumber, locationName, userName, cashDifference} =
+    shift;
   return (
     <ListRow
       title={formatMoment(shift)}
-      subtitle={[printedNumber && `#${printedNumber}`, locationName, userName].filter(Boolean).join(' · ')}
-      trailing={closingId ? <CashDifferenceBadge difference={cashDifference} /> : <Badge tone="info" label={t('shifts.open')} />}
+      subtitle={[printedNumber && `#${printedNumber}`, locationName, userName]
+        .filter(Boolean)
+        .join(' · ')}
+      trailing={
+        closingId ? (
+          <CashDifferenceBadge difference={cashDifference} />
+        ) : (
+          <Badge tone="info" label={t('shifts.open')} />
+        )
+      }
       isSelected={isSelected}
       onPress={onPress}
     />
@@ -36,7 +45,8 @@ export function ShiftsScreen() {
   const {selectedId, select, onBack} = useSelection();
   const query = usePagedServiceQuery('shifts', 'listShifts');
   const {data: openShiftId} = useServiceQuery('shifts', 'getOpenShiftId');
-  const shownId = selectedId ?? (isWide ? openShiftId ?? query.data?.[0]?.id : null);
+  const shownId =
+    selectedId ?? (isWide ? openShiftId ?? query.data?.[0]?.id : null);
 
   async function openShift() {
     const shiftId = await openDialog(OpenShiftDialog);
@@ -45,8 +55,19 @@ export function ShiftsScreen() {
     }
   }
 
-  const openAction = {title: t('shifts.openShift'), icon: Plus, onPress: openShift};
-  const introduction = <EmptyState icon={Wallet} title={t('shifts.emptyTitle')} message={t('shifts.emptyMessage')} action={openAction} />;
+  const openAction = {
+    title: t('shifts.openShift'),
+    icon: Plus,
+    onPress: openShift,
+  };
+  const introduction = (
+    <EmptyState
+      icon={Wallet}
+      title={t('shifts.emptyTitle')}
+      message={t('shifts.emptyMessage')}
+      action={openAction}
+    />
+  );
   if (query.data?.length === 0) {
     return (
       <Screen>
@@ -61,11 +82,34 @@ export function ShiftsScreen() {
       listWidth={400}
       list={
         <>
-          <ScreenHeader title={t('shifts.title')}>{openShiftId === null && <Button variant="primary" {...openAction} />}</ScreenHeader>
-          <QueryList query={query} extraData={shownId} renderItem={({item}) => <ShiftRow shift={item} isSelected={item.id === shownId} onPress={() => select(item.id)} />} />
+          <ScreenHeader title={t('shifts.title')}>
+            {openShiftId === null && (
+              <Button variant="primary" {...openAction} />
+            )}
+          </ScreenHeader>
+          <QueryList
+            query={query}
+            extraData={shownId}
+            renderItem={({item}) => (
+              <ShiftRow
+                shift={item}
+                isSelected={item.id === shownId}
+                onPress={() => select(item.id)}
+              />
+            )}
+          />
         </>
       }
-      detail={shownId && <ShiftDetail key={shownId} shiftId={shownId} isOwnShift={shownId === openShiftId} onBack={onBack} />}
+      detail={
+        shownId && (
+          <ShiftDetail
+            key={shownId}
+            shiftId={shownId}
+            isOwnShift={shownId === openShiftId}
+            onBack={onBack}
+          />
+        )
+      }
     />
   );
 }

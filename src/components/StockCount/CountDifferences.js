@@ -15,12 +15,20 @@ function DifferenceLine({line}) {
   const difference = getDifference(line);
   const count = formatNumber(Math.abs(difference));
   return (
-    <EditorLine name={line.nameSnapshot} description={t('stockCounts.countedOfExpected', line)}>
+    <EditorLine
+      name={line.nameSnapshot}
+      description={t('stockCounts.countedOfExpected', line)}>
       {difference === 0 ? (
         <Badge tone="success" icon={Check} label={t('stockCounts.matches')} />
       ) : (
         <Column align="flex-end" gap={2}>
-          <Badge tone={difference < 0 ? 'danger' : 'warning'} label={t(difference < 0 ? 'stockCounts.missing' : 'stockCounts.extra', {count})} />
+          <Badge
+            tone={difference < 0 ? 'danger' : 'warning'}
+            label={t(
+              difference < 0 ? 'stockCounts.missing' : 'stockCounts.extra',
+              {count},
+            )}
+          />
           <Text weight="SemiBold">{formatMoney(getDifferenceValue(line))}</Text>
         </Column>
       )}
@@ -31,10 +39,21 @@ function DifferenceLine({line}) {
 /** The lines of a count, largest difference first, with their value at cost. */
 export function CountDifferences({lines, ...editorProps}) {
   const {t, formatMoney} = useLocalization();
-  const sortedLines = [...lines].sort((left, right) => Math.abs(getDifference(right)) - Math.abs(getDifference(left)));
+  const sortedLines = [...lines].sort(
+    (left, right) =>
+      Math.abs(getDifference(right)) - Math.abs(getDifference(left)),
+  );
   return (
-    <LineEditor summary={{label: t('stockCounts.differenceValue'), value: formatMoney(sumBy(lines, getDifferenceValue))}} {...editorProps}>
-      <LineList lines={sortedLines} renderItem={({item}) => <DifferenceLine line={item} />} />
+    <LineEditor
+      summary={{
+        label: t('stockCounts.differenceValue'),
+        value: formatMoney(sumBy(lines, getDifferenceValue)),
+      }}
+      {...editorProps}>
+      <LineList
+        lines={sortedLines}
+        renderItem={({item}) => <DifferenceLine line={item} />}
+      />
     </LineEditor>
   );
 }

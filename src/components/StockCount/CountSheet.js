@@ -5,7 +5,11 @@ import {QueryList} from 'common/QueryList';
 import {EmptyState} from 'common/States';
 import {EditorLine, LineEditor} from 'components/ProductEntry/LineEditor';
 import {LineList} from 'components/ProductEntry/LineList';
-import {incrementLine, removeLine, updateLine} from 'components/ProductEntry/lines';
+import {
+  incrementLine,
+  removeLine,
+  updateLine,
+} from 'components/ProductEntry/lines';
 import {ProductEntryBar} from 'components/ProductEntry/ProductEntryBar';
 import {useRecords} from 'hooks/useRecords';
 import {usePagedServiceQuery} from 'hooks/useService';
@@ -18,11 +22,19 @@ import {StyleSheet} from 'react-native';
 const ALL_TAB = 'all';
 const COUNTED_TAB = 'counted';
 
-const createLine = ({id, name, sku, barcode}) => ({productId: id, name, code: sku || barcode, countedQuantity: null});
-const isLineValid = line => line.countedQuantity === null || countField.safeParse(line.countedQuantity).success;
+const createLine = ({id, name, sku, barcode}) => ({
+  productId: id,
+  name,
+  code: sku || barcode,
+  countedQuantity: null,
+});
+const isLineValid = line =>
+  line.countedQuantity === null ||
+  countField.safeParse(line.countedQuantity).success;
 
 /** A line whose field is empty has not been counted. */
-export const getCountedLines = lines => lines.filter(line => line.countedQuantity !== null);
+export const getCountedLines = lines =>
+  lines.filter(line => line.countedQuantity !== null);
 
 function CountLine({line, onCount}) {
   const {t} = useLocalization();
@@ -49,23 +61,47 @@ export function CountSheet({lines, setLines, onReview}) {
   const categories = useRecords('categories');
   const [tab, setTab] = useState(lines.length > 0 ? COUNTED_TAB : ALL_TAB);
   const categoryId = [ALL_TAB, COUNTED_TAB].includes(tab) ? undefined : tab;
-  const productsQuery = usePagedServiceQuery('products', 'searchProducts', {categoryId});
+  const productsQuery = usePagedServiceQuery('products', 'searchProducts', {
+    categoryId,
+  });
   const linesByProductId = new Map(lines.map(line => [line.productId, line]));
   const countedLineCount = getCountedLines(lines).length;
 
   function setCount(line, countedQuantity) {
     const changes = {countedQuantity, countedAt: clock.getTime()};
-    setLines(current => updateLine(linesByProductId.has(line.productId) ? current : [line, ...removeLine(current, line.productId)], line.productId, changes));
+    setLines(current =>
+      updateLine(
+        linesByProductId.has(line.productId)
+          ? current
+          : [line, ...removeLine(current, line.productId)],
+        line.productId,
+        changes,
+      ),
+    );
   }
 
   function countOneMore(product) {
     const countedAt = clock.getTime();
-    setLines(current => updateLine(incrementLine(current, createLine(product), 'countedQuantity'), product.id, {countedAt}));
+    setLines(current =>
+      updateLine(
+        incrementLine(current, createLine(product), 'countedQuantity'),
+        product.id,
+        {countedAt},
+      ),
+    );
     setTab(COUNTED_TAB);
   }
 
-  const renderLine = line => <CountLine key={line.productId} line={line} onCount={setCount} />;
-  const emptyState = <EmptyState icon={ClipboardList} title={t('stockCounts.sheetEmptyTitle')} message={t('stockCounts.sheetEmptyMessage')} />;
+  const renderLine = line => (
+    <CountLine key={line.productId} line={line} onCount={setCount} />
+  );
+  const emptyState = (
+    <EmptyState
+      icon={ClipboardList}
+      title={t('stockCounts.sheetEmptyTitle')}
+      message={t('stockCounts.sheetEmptyMessage')}
+    />
+  );
   const tabs = [
     {value: COUNTED_TAB, label: t('stockCounts.counted')},
     {value: ALL_TAB, label: t('common.all')},
@@ -77,15 +113,39 @@ export function CountSheet({lines, setLines, onReview}) {
       toolbar={
         <>
           <ProductEntryBar onProduct={countOneMore} />
-          <Tabs label={t('stockCounts.title')} options={tabs} value={tab} onChange={setTab} />
+          <Tabs
+            label={t('stockCounts.title')}
+            options={tabs}
+            value={tab}
+            onChange={setTab}
+          />
         </>
       }
-      summary={{label: t('stockCounts.productsCounted'), value: formatNumber(countedLineCount)}}
-      action={{title: t('stockCounts.review'), isDisabled: countedLineCount === 0 || !lines.every(isLineValid), onPress: onReview}}>
+      summary={{
+        label: t('stockCounts.productsCounted'),
+        value: formatNumber(countedLineCount),
+      }}
+      action={{
+        title: t('stockCounts.review'),
+        isDisabled: countedLineCount === 0 || !lines.every(isLineValid),
+        onPress: onReview,
+      }}>
       {tab === COUNTED_TAB ? (
-        <LineList lines={lines} emptyState={emptyState} renderItem={({item}) => renderLine(item)} />
+        <LineList
+          lines={lines}
+          emptyState={emptyState}
+          renderItem={({item}) => renderLine(item)}
+        />
       ) : (
-        <QueryList key={tab} query={productsQuery} extraData={lines} emptyState={emptyState} renderItem={({item}) => renderLine(linesByProductId.get(item.id) ?? createLine(item))} />
+        <QueryList
+          key={tab}
+          query={productsQuery}
+          extraData={lines}
+          emptyState={emptyState}
+          renderItem={({item}) =>
+            renderLine(linesByProductId.get(item.id) ?? createLine(item))
+          }
+        />
       )}
     </LineEditor>
   );

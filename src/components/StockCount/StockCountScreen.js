@@ -22,7 +22,11 @@ function StockCountDetail({id, onBack}) {
     <QueryState query={query}>
       {stockCount => (
         <>
-          <ScreenHeader title={formatMoment(stockCount)} subtitle={`${stockCount.locationName} · ${stockCount.userName}`} onBack={onBack} />
+          <ScreenHeader
+            title={formatMoment(stockCount)}
+            subtitle={`${stockCount.locationName} · ${stockCount.userName}`}
+            onBack={onBack}
+          />
           <CountDifferences lines={stockCount.lines} />
         </>
       )}
@@ -37,14 +41,24 @@ export function StockCountScreen() {
   const {selectedId, select, onBack} = useSelection();
   const query = usePagedServiceQuery('stockCounts', 'listStockCounts');
   const shownId = selectedId ?? (isWide ? query.data?.[0]?.id : null);
-  const header = <ScreenHeader title={t('stockCounts.title')} onBack={navigation.goBack} />;
-  const countAction = {title: t('stockCounts.countStock'), onPress: () => navigation.navigate(ROUTES.CountStock)};
+  const header = (
+    <ScreenHeader title={t('stockCounts.title')} onBack={navigation.goBack} />
+  );
+  const countAction = {
+    title: t('stockCounts.countStock'),
+    onPress: () => navigation.navigate(ROUTES.CountStock),
+  };
 
   if (query.data?.length === 0) {
     return (
       <Screen>
         {header}
-        <EmptyState icon={ClipboardCheck} title={t('stockCounts.emptyTitle')} message={t('stockCounts.emptyMessage')} action={countAction} />
+        <EmptyState
+          icon={ClipboardCheck}
+          title={t('stockCounts.emptyTitle')}
+          message={t('stockCounts.emptyMessage')}
+          action={countAction}
+        />
       </Screen>
     );
   }
@@ -52,8 +66,12 @@ export function StockCountScreen() {
   const renderRow = ({item}) => (
     <ListRow
       title={formatMoment(item)}
-      subtitle={`${t('stockCounts.productCount', {count: item.productCount})} · ${item.locationName}`}
-      trailing={<Text weight="SemiBold">{formatMoney(item.differenceValue)}</Text>}
+      subtitle={`${t('stockCounts.productCount', {
+        count: item.productCount,
+      })} · ${item.locationName}`}
+      trailing={
+        <Text weight="SemiBold">{formatMoney(item.differenceValue)}</Text>
+      }
       isSelected={item.id === shownId}
       onPress={() => select(item.id)}
     />

@@ -2,8 +2,14 @@ import {getColumnList} from '../rows';
 import {joinConditions} from '../sql';
 
 /** Newest first. Should two registers close one shift, the earlier closing counts. */
-export function listShifts(executor, {shiftId, registerNumber, offset = 0, limit = -1}) {
-  const where = joinConditions([shiftId && ['shifts.id = ?', shiftId], registerNumber && ['shifts.registerNumber = ?', registerNumber]]);
+export function listShifts(
+  executor,
+  {shiftId, registerNumber, offset = 0, limit = -1},
+) {
+  const where = joinConditions([
+    shiftId && ['shifts.id = ?', shiftId],
+    registerNumber && ['shifts.registerNumber = ?', registerNumber],
+  ]);
   return executor.query(
     `SELECT ${getColumnList('shifts')}, shifts.mutationSequence,
       users.name AS userName, locations.name AS locationName,
@@ -21,7 +27,10 @@ export function listShifts(executor, {shiftId, registerNumber, offset = 0, limit
 }
 
 export async function getNextClosingNumber(executor, registerNumber) {
-  const {lastNumber} = await executor.queryOne('SELECT MAX(number) AS lastNumber FROM shiftClosings WHERE registerNumber = ?', [registerNumber]);
+  const {lastNumber} = await executor.queryOne(
+    'SELECT MAX(number) AS lastNumber FROM shiftClosings WHERE registerNumber = ?',
+    [registerNumber],
+  );
   return (lastNumber ?? 0) + 1;
 }
 
@@ -73,7 +82,10 @@ export async function sumShiftRows(executor, {id, mutationSequence}) {
       )`,
       [mutationSequence, id],
     ),
-    noSales: await executor.queryOne('SELECT COUNT(*) AS count FROM noSaleEvents WHERE mutationSequence >= ? AND shiftId = ?', [mutationSequence, id]),
+    noSales: await executor.queryOne(
+      'SELECT COUNT(*) AS count FROM noSaleEvents WHERE mutationSequence >= ? AND shiftId = ?',
+      [mutationSequence, id],
+    ),
     movements: await executor.query(
       `SELECT kind, amount, reason, createdAt, utcOffset FROM cashMovements WHERE shiftId = ? ORDER BY mutationSequence`,
       [id],

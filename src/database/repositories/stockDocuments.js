@@ -5,7 +5,9 @@ import {queryByValues} from '../sql';
 
 export function listDeliveries(executor, {id, offset = 0, limit = -1}) {
   return executor.query(
-    `SELECT ${getColumnList('deliveries')}, suppliers.name AS supplierName, users.name AS userName,
+    `SELECT ${getColumnList(
+      'deliveries',
+    )}, suppliers.name AS supplierName, users.name AS userName,
       (SELECT SUM(qty * unitCost) FROM deliveryLines WHERE deliveryId = deliveries.id) AS totalCost
     FROM deliveries
     LEFT JOIN suppliers ON suppliers.id = supplierId
@@ -17,11 +19,16 @@ export function listDeliveries(executor, {id, offset = 0, limit = -1}) {
 }
 
 export function listStockCounts(executor, {id, offset = 0, limit = -1}) {
-  const sumLines = expression => `(SELECT SUM(${expression}) FROM stockCountLines WHERE stockCountId = stockCounts.id)`;
+  const sumLines = expression =>
+    `(SELECT SUM(${expression}) FROM stockCountLines WHERE stockCountId = stockCounts.id)`;
   return executor.query(
-    `SELECT ${getColumnList('stockCounts')}, users.name AS userName, locations.name AS locationName,
+    `SELECT ${getColumnList(
+      'stockCounts',
+    )}, users.name AS userName, locations.name AS locationName,
       ${sumLines('1')} AS productCount,
-      ${sumLines('(countedQuantity - expectedQuantity) * unitCost')} AS differenceValue
+      ${sumLines(
+        '(countedQuantity - expectedQuantity) * unitCost',
+      )} AS differenceValue
     FROM stockCounts
     LEFT JOIN users ON users.id = userId
     LEFT JOIN locations ON locations.id = locationId

@@ -2,7 +2,11 @@ export default {
   en: {
     intro:
       'Use the export of Square, Loyverse, Shopify, WooCommerce, Odoo or opensourcepos as it is, or fill in a template. You see a preview before anything changes.',
-    kinds: {products: 'Products', customers: 'Customers', suppliers: 'Suppliers'},
+    kinds: {
+      products: 'Products',
+      customers: 'Customers',
+      suppliers: 'Suppliers',
+    },
     hints: {
       products:
         'Prices, barcodes and stock. Products that you already have are found by SKU, barcode or name, and updated.',
@@ -83,12 +87,14 @@ export default {
       country: 'Country',
     },
     rowErrors: {
-      brokenQuote: 'A quotation mark is not closed, or stands in the wrong place.',
+      brokenQuote:
+        'A quotation mark is not closed, or stands in the wrong place.',
       tooManyCells:
         'This row has more cells than the header. Put text or numbers that contain a comma in quotation marks.',
       tooFewCells: 'This row ends before its price.',
       missingName: 'The name is missing.',
-      totalRow: '“{value}” looks like a total. If it is a product, give it an SKU.',
+      totalRow:
+        '“{value}” looks like a total. If it is a product, give it an SKU.',
       repeatedRow: '{field}: the same as in line {firstLineNumber}.',
       unknownCode: 'No product has this code, and a new product needs a name.',
       damagedCode:
@@ -106,11 +112,15 @@ export default {
         '{field}: “{value}” holds a damaged character. Correct it and save the file as CSV UTF-8.',
     },
     errors: {
-      importFileTooLarge: 'This file is larger than 50 MB. Split it into smaller files.',
-      importTooManyRows: 'This file has more than 200,000 rows. Split it into smaller files.',
-      importNotCsv: 'This is not a CSV file. In your spreadsheet, choose Save as, then CSV.',
+      importFileTooLarge:
+        'This file is larger than 50 MB. Split it into smaller files.',
+      importTooManyRows:
+        'This file has more than 200,000 rows. Split it into smaller files.',
+      importNotCsv:
+        'This is not a CSV file. In your spreadsheet, choose Save as, then CSV.',
       importEmpty: 'This file has no rows below its header.',
-      importNoNameColumn: 'No column is matched to the name. Choose the column that holds it.',
+      importNoNameColumn:
+        'No column is matched to the name. Choose the column that holds it.',
       importInterrupted:
         'The import stopped after {savedCount} rows, which are saved. Check that the device has free storage, then import again: nothing is added twice.',
     },
@@ -154,7 +164,10 @@ export default {
     askedPrice: 'Eingabe an der Kasse',
     stockCount: '{value} auf Lager',
     lineNumber: 'Zeile {lineNumber}',
-    importRows: {one: '{value} Zeile importieren', other: '{value} Zeilen importieren'},
+    importRows: {
+      one: '{value} Zeile importieren',
+      other: '{value} Zeilen importieren',
+    },
     nothingToImport: 'Nichts zu importieren',
     importing: 'Import läuft. Lassen Sie die App geöffnet.',
     finished: 'Der Import ist abgeschlossen.',
@@ -199,14 +212,17 @@ export default {
       country: 'Land',
     },
     rowErrors: {
-      brokenQuote: 'Ein Anführungszeichen ist nicht geschlossen oder steht an der falschen Stelle.',
+      brokenQuote:
+        'Ein Anführungszeichen ist nicht geschlossen oder steht an der falschen Stelle.',
       tooManyCells:
         'Diese Zeile hat mehr Zellen als die Kopfzeile. Setzen Sie Text oder Zahlen mit Komma in Anführungszeichen.',
       tooFewCells: 'Diese Zeile endet vor dem Preis.',
       missingName: 'Der Name fehlt.',
-      totalRow: '„{value}“ sieht nach einer Summe aus. Falls es ein Artikel ist, geben Sie ihm eine Artikelnummer.',
+      totalRow:
+        '„{value}“ sieht nach einer Summe aus. Falls es ein Artikel ist, geben Sie ihm eine Artikelnummer.',
       repeatedRow: '{field}: steht bereits in Zeile {firstLineNumber}.',
-      unknownCode: 'Kein Artikel hat diesen Code, und ein neuer Artikel braucht einen Namen.',
+      unknownCode:
+        'Kein Artikel hat diesen Code, und ein neuer Artikel braucht einen Namen.',
       damagedCode:
         '{field}: Die Tabellenkalkulation hat den Wert zu „{value}“ gekürzt, es fehlen Ziffern. Formatieren Sie die Spalte als Text und geben Sie ihn neu ein.',
       notNumber: '{field}: „{value}“ ist keine Zahl.',
@@ -222,11 +238,15 @@ export default {
         '{field}: „{value}“ enthält ein beschädigtes Zeichen. Korrigieren Sie es und speichern Sie die Datei als CSV UTF-8.',
     },
     errors: {
-      importFileTooLarge: 'Diese Datei ist größer als 50 MB. Teilen Sie sie in kleinere Dateien auf.',
-      importTooManyRows: 'Diese Datei hat mehr als 200.000 Zeilen. Teilen Sie sie in kleinere Dateien auf.',
-      importNotCsv: 'Das ist keine CSV-Datei. Wählen Sie in Ihrer Tabellenkalkulation „Speichern unter“ und dann CSV.',
+      importFileTooLarge:
+        'Diese Datei ist größer als 50 MB. Teilen Sie sie in kleinere Dateien auf.',
+      importTooManyRows:
+        'Diese Datei hat mehr als 200.000 Zeilen. Teilen Sie sie in kleinere Dateien auf.',
+      importNotCsv:
+        'Das ist keine CSV-Datei. Wählen Sie in Ihrer Tabellenkalkulation „Speichern unter“ und dann CSV.',
       importEmpty: 'Diese Datei hat keine Zeilen unter der Kopfzeile.',
-      importNoNameColumn: 'Dem Namen ist keine Spalte zugeordnet. Wählen Sie die Spalte, in der er steht.',
+      importNoNameColumn:
+        'Dem Namen ist keine Spalte zugeordnet. Wählen Sie die Spalte, in der er steht.',
       importInterrupted:
         'Der Import wurde nach {savedCount} Zeilen abgebrochen; diese sind gespeichert. Prüfen Sie den freien Speicher und importieren Sie erneut: Nichts wird doppelt angelegt.',
     },

@@ -28,4 +28,33 @@ import suppliers from './suppliers';
 import sync from './sync';
 
 /** By feature: `{en, de}`. The `errors` of all features share one namespace, keyed by error code. */
-export const FEATURE_STRINGS = {backup, checkout, common, customers, deliveries, firstRun, importing, inventory, labels, login, mail, navigation, orders, payment, printers, productEntry, promotions, receipt, records, register, reports, scanner, settings, shifts, staff, stockCounts, suppliers, sync};
+export const FEATURE_STRINGS = {
+  backup,
+  checkout,
+  common,
+  customers,
+  deliveries,
+  firstRun,
+  importing,
+  inventory,
+  labels,
+  login,
+  mail,
+  navigation,
+  orders,
+  payment,
+  printers,
+  productEntry,
+  promotions,
+  receipt,
+  records,
+  register,
+  reports,
+  scanner,
+  settings,
+  shifts,
+  staff,
+  stockCounts,
+  suppliers,
+  sync,
+};

@@ -62,7 +62,9 @@ export async function readCartReferences(
     promoDiscountsById: await mapIdUnlessRefused(
       promoCodeId,
       async () =>
-        (await requireValidPromoCode(executor, promoCodeId, moment)).discount,
+        (
+          await requireValidPromoCode(executor, promoCodeId, moment)
+        ).discount,
     ),
     creditsByOrderId: await mapIdUnlessRefused(
       exchange?.orderId,

@@ -4,10 +4,16 @@ let shop;
 let product;
 
 function receiveDelivery(values) {
-  return shop.services.deliveries.receiveDelivery({actorId: shop.ownerId, id: 'delivery', lines: [{productId: product.id, qty: 12, unitCost: 450}], ...values});
+  return shop.services.deliveries.receiveDelivery({
+    actorId: shop.ownerId,
+    id: 'delivery',
+    lines: [{productId: product.id, qty: 12, unitCost: 450}],
+    ...values,
+  });
 }
 
-const getReorderLists = () => shop.services.deliveries.getReorderLists({actorId: shop.ownerId});
+const getReorderLists = () =>
+  shop.services.deliveries.getReorderLists({actorId: shop.ownerId});
 
 beforeEach(async () => {
   shop = await createTestShop();
@@ -27,13 +33,25 @@ test("a delivery updates the product's cost", async () => {
 });
 
 test('a cashier cannot receive goods', async () => {
-  await expect(receiveDelivery({actorId: await shop.addUser('cashier')})).rejects.toMatchObject({code: 'forbidden'});
+  await expect(
+    receiveDelivery({actorId: await shop.addUser('cashier')}),
+  ).rejects.toMatchObject({code: 'forbidden'});
 });
 
 test('the reorder list groups products at or below their level by supplier', async () => {
   const supplier = await shop.addRecord('suppliers', {name: 'Mill'});
-  await shop.addProduct({name: 'Flour', supplierId: supplier.id, stock: 5, reorderLevel: 5});
-  await shop.addProduct({name: 'Oats', supplierId: supplier.id, stock: 6, reorderLevel: 5});
+  await shop.addProduct({
+    name: 'Flour',
+    supplierId: supplier.id,
+    stock: 5,
+    reorderLevel: 5,
+  });
+  await shop.addProduct({
+    name: 'Oats',
+    supplierId: supplier.id,
+    stock: 6,
+    reorderLevel: 5,
+  });
   await shop.addProduct({name: 'Salt', stock: -2, reorderLevel: 4});
 
   expect(await getReorderLists()).toMatchObject([

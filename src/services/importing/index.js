@@ -54,7 +54,9 @@ export function createImportingService(context) {
     /** Like `openFile`, for a file that the user picks. Returns null when they cancel. */
     async chooseFile(request) {
       const file = await platform.documents.pickFile();
-      return file && {...(await openFile({...request, file})), fileName: file.name};
+      return (
+        file && {...(await openFile({...request, file})), fileName: file.name}
+      );
     },
 
     /** Returns what `importRows` would, with `sampleRows`, and writes nothing. */

@@ -57,7 +57,8 @@ function getReadings(digits) {
 
 /** Returns the decimal separator that `text` proves, or null. */
 export function findDecimalSeparator(text) {
-  const number = /[.,]/.test(text) && !/\de[-+\d]/i.test(text) && splitSign(text);
+  const number =
+    /[.,]/.test(text) && !/\de[-+\d]/i.test(text) && splitSign(text);
   const readings = number ? getReadings(number.digits) : [];
   return readings.length === 1 ? readings[0].decimalSeparator : null;
 }

@@ -51,7 +51,11 @@ function getVariationName(fields, parent) {
 
 /** `Clothing > Hoodies, Sale` becomes `Hoodies`. */
 function getLeafCategory(paths) {
-  return paths.split(', ')[0].split(/>| \/ /).pop().trim();
+  return paths
+    .split(', ')[0]
+    .split(/>| \/ /)
+    .pop()
+    .trim();
 }
 
 /** True for a parent without a price, and for a row that only continues the one above, as an image does. */
