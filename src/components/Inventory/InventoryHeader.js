@@ -37,9 +37,9 @@ function ToolStrip({style, contentStyle}) {
     },
     canManageSuppliers &&
       createLink(t('suppliers.title'), Factory, ROUTES.Suppliers),
-    createLink(t('inventory.deliveries'), Truck, ROUTES.Deliveries),
-    createLink(t('inventory.stockCount'), ClipboardCheck, ROUTES.StockCount),
-    createLink(t('inventory.labels'), Tag, ROUTES.Labels),
+    createLink(t('deliveries.title'), Truck, ROUTES.Deliveries),
+    createLink(t('stockCounts.title'), ClipboardCheck, ROUTES.StockCount),
+    createLink(t('labels.title'), Tag, ROUTES.Labels),
   ];
   return (
     <ScrollView

@@ -9,12 +9,19 @@ const SORT_ORDERS = {
   bestSelling: 'products.soldQuantity DESC, products.sortName',
 };
 
-/** Its one parameter is the location whose `stock` is selected. */
+/** Its one parameter is the location. Unlike a join, it is not evaluated for rows that OFFSET skips. */
+const STOCK =
+  'COALESCE((SELECT quantity FROM stockLevels WHERE productId = products.id AND locationId = ?), 0)';
 const SELECT_PRODUCTS = `SELECT ${getColumnList(
   'products',
-)}, COALESCE(stockLevels.quantity, 0) AS stock
-  FROM products
-  LEFT JOIN stockLevels ON productId = products.id AND locationId = ?`;
+)}, ${STOCK} AS stock FROM products`;
+
+/** The longest term rejects the most rows, so it is tested first. */
+function getOrderedSearchConditions(search) {
+  return getSearchConditions('products', search).sort(
+    ([, term], [, otherTerm]) => otherTerm.length - term.length,
+  );
+}
 
 export async function searchProducts(
   executor,
@@ -31,11 +38,12 @@ export async function searchProducts(
   },
 ) {
   const where = joinConditions([
-    ['archived = ? AND deletedAt IS NULL', isArchived],
+    // A partial index applies only to a literal, not to a bound parameter.
+    [`archived = ${isArchived ? 1 : 0} AND deletedAt IS NULL`],
     categoryId && ['categoryId = ?', categoryId],
     supplierId && ['supplierId = ?', supplierId],
-    ...getSearchConditions('products', search),
-    isLowStock && ['COALESCE(stockLevels.quantity, 0) <= reorderLevel'],
+    ...getOrderedSearchConditions(search),
+    isLowStock && [`${STOCK} <= reorderLevel`, locationId],
   ]);
   const rows = await executor.query(
     `${SELECT_PRODUCTS} WHERE ${where.sql} ORDER BY ${SORT_ORDERS[sort]} LIMIT ? OFFSET ?`,

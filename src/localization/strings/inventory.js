@@ -52,9 +52,6 @@ export default {
     history: 'Stock history',
     noHistory: 'The stock has not changed yet.',
     printLabel: 'Label',
-    deliveries: 'Deliveries',
-    stockCount: 'Stock count',
-    labels: 'Labels',
     categories: {
       title: 'Categories',
       subtitle: 'The register shows them in this order. Tap one to edit it.',
@@ -219,9 +216,6 @@ export default {
     history: 'Bestandsverlauf',
     noHistory: 'Der Bestand hat sich noch nicht geändert.',
     printLabel: 'Etikett',
-    deliveries: 'Lieferungen',
-    stockCount: 'Inventur',
-    labels: 'Etiketten',
     categories: {
       title: 'Kategorien',
       subtitle:

@@ -1,5 +1,11 @@
 import {defineRecordTable, defineSyncedTable} from './tables';
 
+/** Indexes the active products in one sort order. It holds the filtered columns, so a search reads only its hits from the table. */
+function defineProductListIndex(name, sortColumns) {
+  return `CREATE INDEX ${name} ON products (${sortColumns}, searchText, categoryId, archived, deletedAt)
+    WHERE archived = 0 AND deletedAt IS NULL`;
+}
+
 export const RECORD_STATEMENTS = [
   ...defineRecordTable(
     'stores',
@@ -57,10 +63,11 @@ export const RECORD_STATEMENTS = [
     photoId TEXT,
     soldQuantity INTEGER NOT NULL DEFAULT 0`,
   ),
-  // One index per sort order. Each holds the filters, so a search reads only its hits.
-  'CREATE INDEX productsByName ON products (archived, deletedAt, sortName, categoryId, searchText)',
-  'CREATE INDEX productsByPrice ON products (archived, deletedAt, price, sortName, categoryId, searchText)',
-  'CREATE INDEX productsBySales ON products (archived, deletedAt, soldQuantity DESC, sortName, categoryId, searchText)',
+  defineProductListIndex('productsByName', 'sortName'),
+  defineProductListIndex('productsByPrice', 'price, sortName'),
+  defineProductListIndex('productsBySales', 'soldQuantity DESC, sortName'),
+  'CREATE INDEX archivedProductsByName ON products (sortName) WHERE archived = 1',
+  'CREATE INDEX productsBySupplier ON products (supplierId, sortName) WHERE supplierId IS NOT NULL',
   'CREATE INDEX productsBySku ON products (sku COLLATE NOCASE)',
   'CREATE INDEX productsByBarcode ON products (barcode)',
   ...defineSyncedTable('productPhotos', `dataUri TEXT NOT NULL`),
