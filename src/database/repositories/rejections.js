@@ -45,10 +45,11 @@ export async function deleteRejections(transaction, mutationIds) {
   }
 }
 
-/** Newest first. */
+/** Newest first. A 403 is over once the mutation is in this device's books. */
 export function listRejections(executor) {
   return executor.query(
     `SELECT ${COLUMNS.join(', ')} FROM rejectedMutations
+    WHERE status <> 403 OR id NOT IN (SELECT id FROM mutations)
     ORDER BY rejectedAt DESC LIMIT ?`,
     [MAX_LISTED_REJECTIONS],
   );
@@ -56,12 +57,14 @@ export function listRejections(executor) {
 
 /** Replaces a client's copy of its host's list. Its own rejections stay. */
 export async function replaceRejectionCopies(transaction, rejections) {
-  const copies = await transaction.query(
-    'SELECT id FROM rejectedMutations WHERE mutationJson IS NULL',
+  const rows = await transaction.query(
+    'SELECT id, mutationJson IS NULL AS isCopy FROM rejectedMutations',
   );
-  await deleteRejections(
+  const getIds = items => items.map(item => item.id);
+  const ownIds = new Set(getIds(rows.filter(row => !row.isCopy)));
+  await deleteRejections(transaction, getIds(rows.filter(row => row.isCopy)));
+  await saveRejections(
     transaction,
-    copies.map(copy => copy.id),
+    rejections.filter(({id}) => !ownIds.has(id)),
   );
-  await saveRejections(transaction, rejections);
 }
