@@ -1,14 +1,9 @@
-import {Button} from 'common/Button';
 import {useFieldStyles} from 'common/forms/FieldFrame';
-import {useLocalization} from 'localization';
-import {useState} from 'react';
+import {createCalendar} from 'platform/createCalendar';
 
-/** The browser's date input reports a value after each digit, so a button confirms it. */
-function Calendar({label, value, onChange}) {
-  const {t} = useLocalization();
+function BrowserDateInput({label, value, onChange}) {
   const {box, input} = useFieldStyles();
-  const [date, setDate] = useState(value ?? '');
-  const inputStyle = {
+  const style = {
     minHeight: box.minHeight,
     paddingInline: box.paddingHorizontal,
     border: `1px solid ${box.borderColor}`,
@@ -16,23 +11,15 @@ function Calendar({label, value, onChange}) {
     font: `${input.fontSize}px ${input.fontFamily}`,
   };
   return (
-    <>
-      <input
-        type="date"
-        aria-label={label}
-        max="9999-12-31"
-        value={date}
-        onChange={event => setDate(event.target.value)}
-        style={inputStyle}
-      />
-      <Button
-        title={t('common.done')}
-        variant="primary"
-        isDisabled={!date}
-        onPress={() => onChange(date)}
-      />
-    </>
+    <input
+      type="date"
+      aria-label={label}
+      max="9999-12-31"
+      value={value}
+      onChange={event => onChange(event.target.value)}
+      style={style}
+    />
   );
 }
 
-export const datePickerStandIn = {Calendar};
+export const datePickerStandIn = {Calendar: createCalendar(BrowserDateInput)};

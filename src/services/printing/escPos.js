@@ -15,6 +15,7 @@ const CODE_PAGES = [
   'windows1254',
   'windows1257',
 ];
+const WESTERN_TEXT_PATTERN = /^[\n -~\xa1-\xff€‘’‚“”„–—…•]*$/;
 /** The cutter sits a few lines above the print head. */
 const FEED_LINES_BEFORE_CUT = 5;
 /** The encoder's width 1 is two dots per module, at which a receipt code fits 58 mm. */
@@ -40,9 +41,13 @@ function createEncoder(paper) {
     codepageCandidates: CODE_PAGES,
     feedBeforeCut: FEED_LINES_BEFORE_CUT,
     newline: '\n',
-  })
-    .initialize()
-    .codepage('auto');
+  }).initialize();
+}
+
+/** The 'auto' mode clones a code page for each character, so only other scripts use it. */
+function chooseCodePage({text, left, right}) {
+  const printableText = toPrintableText([text, left, right].join(''));
+  return WESTERN_TEXT_PATTERN.test(printableText) ? CODE_PAGES[0] : 'auto';
 }
 
 /** Control characters other than the line break become spaces, as do Intl's narrow spaces. */
@@ -94,6 +99,7 @@ const BLOCK_WRITERS = {
 export function encodeBlocks(blocks, paper) {
   const encoder = createEncoder(paper);
   for (const block of blocks) {
+    encoder.codepage(chooseCodePage(block));
     // Large text is taller, not wider, so a large total still fits its line.
     encoder.bold(Boolean(block.isBold)).height(block.isLarge ? 2 : 1);
     BLOCK_WRITERS[block.type](encoder, block, COLUMNS_BY_PAPER[paper]);

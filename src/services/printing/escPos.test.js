@@ -55,6 +55,18 @@ test('umlauts, the section sign and the euro sign print in Windows-1252', () => 
   );
 });
 
+test('a row switches to the code page of another script', () => {
+  expect(encodeAsLatin1([createRow('Чай', '1,50 €')])).toContain(
+    '\x1bt\x2e\xd7\xe0\xe9',
+  );
+});
+
+test('a row of Western text uses Windows-1252', () => {
+  expect(encodeAsLatin1([createRow('Käse', '€')])).toMatch(
+    /t\x10K\xe4se +\x80/, // eslint-disable-line no-control-regex
+  );
+});
+
 test('a currency sign that no code page holds is spelled out', () => {
   expect(printLines([createText('₹120.00')])).toEqual(['Rs 120.00']);
 });

@@ -1,0 +1,4 @@
+export const random = {
+  getBytes: byteCount =>
+    global.crypto.getRandomValues(new Uint8Array(byteCount)),
+};
