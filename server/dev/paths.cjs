@@ -2,3 +2,4 @@
 const path = require('node:path');
 
 exports.CLI_PATH = path.join(__dirname, '../src/cli.js');
+exports.OPENAPI_PATH = path.join(__dirname, '../openapi.yaml');
