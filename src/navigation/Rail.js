@@ -56,7 +56,9 @@ export function Rail({user, onLock, ...sectionProps}) {
   return (
     <View role="navigation" style={styles.rail}>
       <Logo />
-      <ScrollView showsVerticalScrollIndicator={false}>
+      <ScrollView
+        showsVerticalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled">
         <View role="tablist" style={styles.railItems}>
           <SectionItems {...sectionProps} />
         </View>
