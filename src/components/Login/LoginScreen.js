@@ -132,13 +132,13 @@ export function LoginScreen() {
 const useStyles = createStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.rail},
   split: {flexDirection: 'row'},
-  userPane: {flex: 11},
+  userPane: {flexGrow: 11, flexBasis: 0},
   users: {flexGrow: 1, gap: 24, paddingHorizontal: 56, paddingVertical: 40},
   phoneUsers: {paddingHorizontal: 20, paddingVertical: 24},
   choice: {flexGrow: 1, justifyContent: 'center', paddingBottom: 32},
   tiles: {margin: -8},
   cell: {width: '33.33%', padding: 8},
   phoneCell: {width: '50%'},
-  pinPane: {flex: 9, backgroundColor: colors.card},
+  pinPane: {flexGrow: 9, flexBasis: 0, backgroundColor: colors.card},
   pinContent: {flexGrow: 1, justifyContent: 'center', gap: 24, padding: 24},
 }));

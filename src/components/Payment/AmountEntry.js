@@ -88,31 +88,28 @@ export function AmountEntry({payment}) {
   const {entryAmount, exactAmount, isEntryTooLarge} = settlement;
   return (
     <Column gap={isPhone ? 12 : 28} style={styles.entry}>
-      <Column>
-        <Row
-          gap={16}
-          justify="space-between"
-          style={!isPhone && styles.amountRow}>
-          <Text
-            variant={isPhone ? 'body' : 'bodyLarge'}
-            color="textSecondary"
-            style={styles.label}>
-            {t(getLabelKey(draft))}
-          </Text>
-          <Text
-            variant={isPhone ? 'title' : 'display'}
-            color={isEntryTooLarge ? 'danger' : 'text'}
-            aria-live="polite"
-            testID="entry-amount">
-            {formatMoney(entryAmount)}
-          </Text>
-        </Row>
-        {isEntryTooLarge && (
-          <Text color="danger" align="right" role="alert">
-            {t('payment.entryTooLarge', {amount: formatMoney(exactAmount)})}
-          </Text>
-        )}
-      </Column>
+      <Row
+        gap={16}
+        justify="space-between"
+        style={isPhone ? styles.phoneAmountRow : styles.amountRow}>
+        {/* The error replaces the label, so the keys stay where they are. */}
+        <Text
+          variant={isPhone ? 'body' : 'bodyLarge'}
+          color={isEntryTooLarge ? 'danger' : 'textSecondary'}
+          role={isEntryTooLarge ? 'alert' : undefined}
+          style={styles.label}>
+          {isEntryTooLarge
+            ? t('payment.entryTooLarge', {amount: formatMoney(exactAmount)})
+            : t(getLabelKey(draft))}
+        </Text>
+        <Text
+          variant={isPhone ? 'title' : 'display'}
+          color={isEntryTooLarge ? 'danger' : 'text'}
+          aria-live="polite"
+          testID="entry-amount">
+          {formatMoney(entryAmount)}
+        </Text>
+      </Row>
       <QuickAmounts payment={payment} />
       <Keypad
         onDigits={digits => updateDraft(appendDigits, digits)}
@@ -126,6 +123,7 @@ export function AmountEntry({payment}) {
 const useStyles = createStyles(({colors}) => ({
   entry: {flexGrow: 1},
   amountRow: {minHeight: 66},
+  phoneAmountRow: {minHeight: 44},
   label: {flexShrink: 1},
   quickAmount: {
     flexGrow: 1,

@@ -6,6 +6,7 @@ import {Stepper} from 'common/Stepper';
 import {Text} from 'common/Text';
 import {showToast} from 'common/toasts';
 import {Touchable} from 'common/Touchable';
+import {formatDiscountValue} from 'components/Promotions/formatDiscountValue';
 import {useLocalization} from 'localization';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -22,7 +23,6 @@ import {
   selectSale,
 } from 'store/cart/slice';
 import {createStyles} from 'theme';
-import {formatDiscount} from './discountForm';
 import {LineDialog} from './LineDialog';
 
 const REMOVE_ACTION_WIDTH = 96;
@@ -102,7 +102,7 @@ function LineContent({line, changeQuantity, editLine}) {
             {discount && (
               <Text variant="caption" color="success">
                 {` · ${t('register.off', {
-                  discount: formatDiscount(discount, localizer),
+                  discount: formatDiscountValue(discount, localizer),
                 })}`}
               </Text>
             )}

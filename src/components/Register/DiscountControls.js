@@ -5,6 +5,7 @@ import {Icon} from 'common/Icon';
 import {Row} from 'common/Stack';
 import {Text} from 'common/Text';
 import {Touchable} from 'common/Touchable';
+import {formatDiscountValue} from 'components/Promotions/formatDiscountValue';
 import {ScannerPause, useResumeScanner} from 'components/Scanner/ScannerPause';
 import {useServices} from 'hooks/useServices';
 import {useLocalization} from 'localization';
@@ -16,7 +17,6 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {promoCodeChanged, selectSale} from 'store/cart/slice';
 import {CONTROL_HEIGHT, createStyles, RADIUS} from 'theme';
-import {formatDiscount} from './discountForm';
 import {OrderDiscountDialog} from './OrderDiscountDialog';
 
 const ICON_HIT_SLOP = 14;
@@ -33,7 +33,9 @@ function OrderDiscountButton() {
       icon={Percent}
       title={
         discount
-          ? t('register.off', {discount: formatDiscount(discount, localizer)})
+          ? t('register.off', {
+              discount: formatDiscountValue(discount, localizer),
+            })
           : t('common.discount')
       }
       onPress={() => openDialog(OrderDiscountDialog, {discount})}

@@ -1,11 +1,11 @@
 import {ChoiceField, FormField, MoneyField, PercentField} from 'common/forms';
 import {Row} from 'common/Stack';
+import {formatDiscountValue} from 'components/Promotions/formatDiscountValue';
 import {useRecords} from 'hooks/useRecords';
 import {useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import {useController, useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {formatDiscount} from './discountForm';
 
 function SavedDiscountField({value, onChange}) {
   const localizer = useLocalization();
@@ -28,7 +28,10 @@ function SavedDiscountField({value, onChange}) {
         {value: null, label: t('common.none')},
         ...discounts.map(discount => ({
           value: discount.discountId,
-          label: `${discount.name} · ${formatDiscount(discount, localizer)}`,
+          label: `${discount.name} · ${formatDiscountValue(
+            discount,
+            localizer,
+          )}`,
         })),
       ]}
       value={value?.discountId ?? null}

@@ -4,6 +4,7 @@ import {QueryList} from 'common/QueryList';
 import {EmptyState, NoResultsState} from 'common/States';
 import {ProductFormDialog} from 'components/Inventory/ProductFormDialog';
 import {useApproval} from 'components/Login/useApproval';
+import {useResumeScanner} from 'components/Scanner/ScannerPause';
 import {useRecords} from 'hooks/useRecords';
 import {usePagedServiceQuery} from 'hooks/useService';
 import {useLocalization} from 'localization';
@@ -64,12 +65,27 @@ function EmptyGrid({search, categoryId, onResetFilter}) {
   );
 }
 
+/** Choosing a search result ends the typing, or the next scan would extend the search text. */
+function useAddFromGrid(isSearching) {
+  const addProduct = useAddProduct();
+  const resumeScanner = useResumeScanner();
+  return useCallback(
+    product => {
+      if (isSearching) {
+        resumeScanner();
+      }
+      addProduct(product);
+    },
+    [addProduct, isSearching, resumeScanner],
+  );
+}
+
 export function ProductGrid({paneWidth, onResetFilter, ...filter}) {
   const {search, categoryId, sort} = filter;
   const {gutter} = useLayout();
   const {fontScale} = useTheme();
   const categories = useRecords('categories');
-  const addProduct = useAddProduct();
+  const addProduct = useAddFromGrid(search !== '');
   const listRef = useRef(null);
   const query = usePagedServiceQuery('products', 'searchProducts', filter, {
     enabled: useIsFocused(),

@@ -61,6 +61,7 @@ function ProductSearch({search, onSearch, style}) {
         label={t('register.search')}
         value={search}
         onChange={onSearch}
+        selectTextOnFocus
         onSubmitEditing={submitSearch}
       />
     </ScannerPause>

@@ -42,7 +42,3 @@ export function createDiscountValues(discount) {
 export function readDiscountValues({savedDiscount, kind, ...values}) {
   return savedDiscount ?? (values[kind] ? {kind, value: values[kind]} : null);
 }
-
-export function formatDiscount({kind, value}, {formatMoney, formatPercent}) {
-  return kind === 'percent' ? formatPercent(value) : formatMoney(value);
-}

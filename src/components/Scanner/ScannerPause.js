@@ -1,5 +1,5 @@
-import {createContext, useContext} from 'react';
-import {View} from 'react-native';
+import {createContext, useCallback, useContext} from 'react';
+import {Keyboard, View} from 'react-native';
 
 /** Holds HardwareScanner's `setIsPaused`; a screen without one has nothing to pause. */
 export const ScannerPauseContext = createContext(() => {});
@@ -19,5 +19,8 @@ export function ScannerPause(props) {
 /** Returns a function that takes the focus back from a field that is done. */
 export function useResumeScanner() {
   const setIsPaused = useContext(ScannerPauseContext);
-  return () => setIsPaused(false);
+  return useCallback(() => {
+    Keyboard.dismiss();
+    setIsPaused(false);
+  }, [setIsPaused]);
 }

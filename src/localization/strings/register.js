@@ -21,7 +21,7 @@ export default {
     quantity: 'Quantity',
     cartTitle: 'Current sale',
     viewCart: 'View cart',
-    emptyCart: 'Tap a product or scan a barcode to start a sale.',
+    emptyCart: 'Tap a product or scan a barcode.',
     each: '{price} each',
     off: '{discount} off',
     stockShort: 'Only {stock} in stock. Stock will go negative.',
