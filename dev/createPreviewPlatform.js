@@ -16,8 +16,6 @@ import {
 import {createPrinterSocketsStandIn} from './standIns/printerSockets';
 import {createViewCaptureStandIn} from './standIns/viewCapture';
 
-const LOCAL_ADDRESS = '192.168.1.20';
-
 function createKeyValueStandIn(prefix) {
   return {
     getItem: async key => localStorage.getItem(prefix + key),
@@ -28,7 +26,7 @@ function createKeyValueStandIn(prefix) {
 
 export function createPreviewPlatform(deviceName) {
   const files = createFilesStandIn(deviceName);
-  const {listen, http} = createNetworkStandIns(deviceName);
+  const {listen, http, network} = createNetworkStandIns();
   return {
     appState,
     camera: createCameraStandIn(),
@@ -43,7 +41,7 @@ export function createPreviewPlatform(deviceName) {
     keyValueStorage: createKeyValueStandIn(`${deviceName}/settings/`),
     locale,
     mailer: createFakeMailer(),
-    network: {getLocalAddress: async () => LOCAL_ADDRESS},
+    network,
     photoPicker: photoPickerStandIn,
     random: {
       getBytes: byteCount => crypto.getRandomValues(new Uint8Array(byteCount)),

@@ -32,7 +32,7 @@ export const nativePlatform = {
   keychain,
   keyValueStorage,
   locale,
-  mailer: createSmtpMailer(sockets),
+  mailer: createSmtpMailer({sockets, clock, random}),
   network,
   photoPicker,
   random,

@@ -1,4 +1,5 @@
 import {DomainError} from '@tillwell/core';
+import {Buffer} from 'buffer';
 import {buildMimeMessage, encodeBase64} from './mimeMessage';
 import {createConnectionError, createSession} from './session';
 
@@ -49,7 +50,7 @@ async function deliverMessage(session, {account, to, content, timeoutMs}) {
 }
 
 /** Sends mail over implicit TLS, which is all that the device's sockets support. */
-export function createSmtpMailer(sockets, {timeoutMs = REPLY_TIMEOUT_MS} = {}) {
+export function createSmtpMailer({sockets, clock, random}, {timeoutMs = REPLY_TIMEOUT_MS} = {}) {
   return {
     /**
      * `account` is `{host, port, username, password, fromAddress, fromName}`, and
@@ -65,6 +66,8 @@ export function createSmtpMailer(sockets, {timeoutMs = REPLY_TIMEOUT_MS} = {}) {
       }
       const content = buildMimeMessage({
         ...message,
+        id: Buffer.from(random.getBytes(16)).toString('hex'),
+        time: clock.getTime(),
         from: {name: fromName, address: fromAddress},
       });
       const socket = await sockets

@@ -4,7 +4,8 @@ import {mailAccountSchema, messageSchema} from './schemas';
 
 /** The keychain holds the whole account, so a password is never stored apart from its host. */
 const ACCOUNT_KEY = 'mailAccount';
-const MAX_ATTACHMENT_MEGABYTES = 10;
+/** As Base64 it fits the 10 MB that a server accepts in one request. */
+const MAX_ATTACHMENT_MEGABYTES = 7;
 
 export function createMailService(context, services) {
   const {keychain, files, mailer} = context.platform;
