@@ -68,5 +68,6 @@ export function PrinterStatus() {
 }
 
 const styles = StyleSheet.create({
-  target: {minHeight: 44, justifyContent: 'center'},
+  // A full touch target that adds no height to the header.
+  target: {minHeight: 44, marginVertical: -11, justifyContent: 'center'},
 });

@@ -71,7 +71,7 @@ export default {
     autoPrintHint: 'Ein Beleg nach jedem Verkauf und jeder Erstattung.',
     drawer: 'Kassenlade öffnen',
     drawerHint:
-      'Bei Barzahlung und „Kein Verkauf“, wenn sie am Drucker angeschlossen ist.',
+      'Bei Barzahlung und „Lade öffnen“, wenn sie am Drucker angeschlossen ist.',
     on: 'Ein',
     off: 'Aus',
     removeTitle: 'Drucker entfernen?',
