@@ -50,7 +50,6 @@ export function CustomerOrders({customerId}) {
           <OrderRow
             key={order.id}
             order={order}
-            title={t('orders.orderTitle', {number: order.printedNumber})}
             momentFormat="dateTime"
             onPress={() =>
               navigate(ROUTES.Orders, {customerId, selectedId: order.id})

@@ -12,7 +12,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {ROUTES} from 'navigation/routes';
 import {View} from 'react-native';
-import {getPaymentRows} from 'services/orders/amountRows';
+import {getPaymentRows, getRefundLineLabel} from 'services/orders/amountRows';
 import {createStyles, RADIUS} from 'theme';
 import {AmountRows} from './OrderItemsCard';
 
@@ -53,13 +53,6 @@ function HistoryEntry({icon, title, event, notes = [], links = []}) {
 
 function describeReason({t}, {reason}) {
   return reason && t('orders.reasonNote', {reason});
-}
-
-function describeRefundLine({t, formatNumber}, line) {
-  return t(line.isDamaged ? 'orders.damagedLine' : 'orders.returnedLine', {
-    qty: formatNumber(line.qty),
-    name: line.nameSnapshot,
-  });
 }
 
 /** The order's payments and refunds, in the order in which they happened. */
@@ -106,7 +99,7 @@ export function OrderHistoryCard({order, onSelect}) {
           )}
           event={refund}
           notes={[
-            ...refund.lines.map(line => describeRefundLine(localizer, line)),
+            ...refund.lines.map(line => getRefundLineLabel(localizer, line)),
             describeReason(localizer, refund),
           ]}
           links={[

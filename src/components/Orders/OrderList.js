@@ -119,9 +119,7 @@ export function OrderList({customerId, selectedId, onSelect}) {
         {isFirstOfDay && <DayHeading date={date} />}
         <OrderRow
           order={order}
-          title={[order.printedNumber, order.customerName]
-            .filter(Boolean)
-            .join(' · ')}
+          customerName={order.customerName}
           momentFormat="time"
           isSelected={order.id === selectedId}
           onPress={() => onSelect(order.id)}

@@ -81,7 +81,9 @@ export function searchOrders(
   const indexClause = orderId || customerId ? '' : 'INDEXED BY ordersByTime';
   return executor.query(
     `SELECT orders.id, printedNumber, createdAt, utcOffset, status, dueDate, total,
-      customers.name AS customerName, users.name AS userName
+      customers.name AS customerName, users.name AS userName,
+      (SELECT nameSnapshot FROM orderLines WHERE orderId = orders.id AND lineIndex = 0) AS firstItemName,
+      (SELECT COUNT(*) FROM orderLines WHERE orderId = orders.id) AS lineCount
     FROM orders
     LEFT JOIN customers ON customers.id = customerId
     LEFT JOIN users ON users.id = userId

@@ -19,6 +19,13 @@ export function getLineDiscountLabel(localizer, line) {
   });
 }
 
+export function getRefundLineLabel({t, formatNumber}, line) {
+  return t(line.isDamaged ? 'receipt.damagedLine' : 'receipt.returnedLine', {
+    qty: formatNumber(line.qty),
+    name: line.nameSnapshot,
+  });
+}
+
 function getDiscountRows(localizer, order, linesAmount) {
   const {t} = localizer;
   const discount = {

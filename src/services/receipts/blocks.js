@@ -1,5 +1,6 @@
 import {
   getLineDiscountLabel,
+  getRefundLineLabel,
   getTaxRows,
   getTotalRows,
 } from '../orders/amountRows';
@@ -95,9 +96,9 @@ export function createTotalBlocks(localizer, order, {label, isLarge}) {
 }
 
 /** Returned lines show what was paid for them, after discounts and with tax. */
-export function createRefundLineBlocks({formatMoney, formatNumber}, refund) {
-  return refund.lines.map(({qty, nameSnapshot, total}) =>
-    createRow(`${formatNumber(qty)} x ${nameSnapshot}`, formatMoney(-total)),
+export function createRefundLineBlocks(localizer, refund) {
+  return refund.lines.map(line =>
+    createRow(getRefundLineLabel(localizer, line), localizer.formatMoney(-line.total)),
   );
 }
 
