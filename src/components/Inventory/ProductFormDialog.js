@@ -46,7 +46,7 @@ function ProductForm({product, defaultValues, actorId, onClose}) {
   return (
     <FormDialog
       form={form}
-      title={t(product ? 'inventory.editTitle' : 'inventory.newTitle')}
+      title={t(product ? 'inventory.editTitle' : 'inventory.createTitle')}
       width={DIALOG_WIDTH}
       onClose={onClose}>
       <NameField form={form} autoFocus={!product} />

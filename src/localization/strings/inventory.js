@@ -100,6 +100,7 @@ export default {
       order_correction: 'Corrected after sync',
       count_correction: 'Count corrected after sync',
     },
+    createTitle: 'Create product',
     icons: {
       apple: 'Apple',
       banana: 'Banana',
@@ -265,6 +266,7 @@ export default {
       order_correction: 'Nach Abgleich korrigiert',
       count_correction: 'Zählung nach Abgleich korrigiert',
     },
+    createTitle: 'Artikel anlegen',
     icons: {
       apple: 'Apfel',
       banana: 'Banane',
