@@ -63,9 +63,10 @@ defineTour(
     await clickButton('stockCounts.review');
     await capture('count-differences');
     await clickButton('stockCounts.apply');
+    await page.getByText(t('stockCounts.productCount', {count: 3})).waitFor();
     await capture('count-applied');
 
-    await openTool('inventory.labels');
+    await openTool('labels.title');
     await capture('labels-empty');
     await scanProducts();
     await capture('labels');

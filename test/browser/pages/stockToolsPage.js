@@ -42,7 +42,7 @@ export function createStockToolsPage(page) {
     },
 
     async printLabel({sku}) {
-      await openTool('Labels');
+      await openTool('Price labels');
       await scanCode(sku);
       await clickButton('Print');
     },
