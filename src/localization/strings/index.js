@@ -19,6 +19,7 @@ import receipt from './receipt';
 import records from './records';
 import register from './register';
 import reports from './reports';
+import review from './review';
 import scanner from './scanner';
 import settings from './settings';
 import shifts from './shifts';
@@ -50,6 +51,7 @@ export const FEATURE_STRINGS = {
   records,
   register,
   reports,
+  review,
   scanner,
   settings,
   shifts,

@@ -40,7 +40,7 @@ export function createHostConnection(context) {
         throw error;
       }
       await tokens.discardSessionToken(token);
-      sessionExpiries.emit(userId);
+      sessionExpiries.emit({userId});
       throw new DomainError('signInRequired', error.message);
     }
   }

@@ -36,7 +36,7 @@ export function createSyncService(context, services) {
     synchronize,
     refreshQueuedCount: synchronizer.refreshQueuedCount,
     subscribeToStatus: synchronizer.statusChanges.subscribe,
-    /** The listener receives the id of a user whose token the host has refused. */
+    /** The listener receives the `userId` that has no valid token any more, or null for every user. */
     subscribeToSessionExpiry: connection.sessionExpiries.subscribe,
 
     /** Also tries the blocked mutations again. */

@@ -72,8 +72,9 @@ async function storeJoinReply(transaction, {address, reply}) {
  * Returns `joinShop({actorId, code, name, shouldReplaceStore})`. A device that holds another
  * store is refused with `differentStore`; with `shouldReplaceStore` it is backed up and cleared.
  */
-export function createJoin(context, services, {callApi, tokens}) {
+export function createJoin(context, services, connection) {
   const {database} = context;
+  const {callApi, tokens, sessionExpiries} = connection;
 
   async function describeOwnStore() {
     const storeId = await getOwnStoreId(database);
@@ -109,5 +110,8 @@ export function createJoin(context, services, {callApi, tokens}) {
     await database.write(transaction =>
       storeJoinReply(transaction, {address, reply}),
     );
+    if (!reply.isUploadRequired) {
+      sessionExpiries.emit({userId: null});
+    }
   };
 }

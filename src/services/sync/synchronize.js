@@ -59,6 +59,8 @@ export function createSynchronizer(context, connection) {
     await database.write(transaction =>
       updateClientState(transaction, {isUploadRequired: false}),
     );
+    // The host knows the users only now, so only now can it issue a token.
+    connection.sessionExpiries.emit({userId: null});
   }
 
   async function exchangeMutations({isUploadRequired}) {

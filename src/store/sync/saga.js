@@ -76,11 +76,11 @@ function* keepListening({host, platform}) {
   }
 }
 
-function* lockAfterPayment({payload: userId}) {
+function* lockAfterPayment({payload: {userId}}) {
   while (yield select(selectIsPaying)) {
     yield take('*');
   }
-  if ((yield select(selectUserId)) === userId) {
+  if (userId === null || userId === (yield select(selectUserId))) {
     yield put(locked());
   }
 }

@@ -10,7 +10,7 @@ export const syncSlice = createSlice({
   selectors: {selectSyncStatus: state => state},
 });
 
-/** The host has no valid session for the user in `payload`, who must sign in again. */
+/** The user `payload.userId`, or every user when it is null, must sign in again. */
 export const sessionExpired = createAction('sync/sessionExpired');
 
 export const {syncStatusChanged} = syncSlice.actions;
