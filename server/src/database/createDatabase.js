@@ -23,6 +23,9 @@ export function createDatabase({databaseUrl, databasePoolSize}, logger) {
       application_name: 'tillwell',
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+      // Detects a database machine that vanishes while a push awaits its reply.
+      keepAlive: true,
+      keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
       // Compiling takes far longer than any of the server's statements runs.
       options: '-c jit=off',
       types,

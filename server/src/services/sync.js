@@ -19,6 +19,7 @@ import {
   selectLatestRejections,
 } from '../repositories/rejections.js';
 import {writeMutations} from '../repositories/writeMutations.js';
+import {createPushQueue} from './pushQueue.js';
 
 const SNAPSHOT_OPTIONS = {isolationLevel: 'repeatable read', readOnly: true};
 
@@ -48,6 +49,50 @@ export function createSyncService({database, clock}) {
     getRandomBytes: randomBytes,
   });
 
+  function planGroupMember({batch, lookups, access, isRecovery}, state, now) {
+    // planPush corrects every product in `adjustments`, so it gets only its own.
+    const productIds = new Set(lookups.adjustedProductIds);
+    const adjustments = state.adjustments.filter(move =>
+      productIds.has(move.productId),
+    );
+    return planPush({
+      batch,
+      state: {...state, adjustments},
+      access,
+      isRecovery,
+      now,
+      createId,
+    });
+  }
+
+  async function storeGroup(transaction, {storeId, epoch}, pushes) {
+    const lookups =
+      pushes.length === 1
+        ? pushes[0].lookups
+        : getPushLookups(pushes.flatMap(push => push.batch));
+    const {lastMutation, ...state} = await loadPushState(transaction, lookups);
+    const now = clock.getTime();
+    const plans = pushes.map(push =>
+      planGroupMember(push, {...state, storeId}, now),
+    );
+    await writeMutations(
+      transaction,
+      plans.flatMap(plan => plan.mutations),
+      {lastMutation, now},
+    );
+    await saveRejections(
+      transaction,
+      plans.flatMap(plan => plan.rejections),
+    );
+    return plans.map(({results, records}) => ({epoch, results, records}));
+  }
+
+  const enqueuePush = createPushQueue(pushes =>
+    withHostLock(database, (transaction, host) =>
+      storeGroup(transaction, host, pushes),
+    ),
+  );
+
   return {
     pullMutations: query =>
       database.transaction(
@@ -59,24 +104,7 @@ export function createSyncService({database, clock}) {
     pushMutations({access, isRecovery, mutations}) {
       const batch = parsePushBatch(mutations);
       const lookups = getPushLookups(batch);
-      return withHostLock(database, async (transaction, {storeId, epoch}) => {
-        const {lastMutation, ...state} = await loadPushState(
-          transaction,
-          lookups,
-        );
-        const now = clock.getTime();
-        const plan = planPush({
-          batch,
-          state: {...state, storeId},
-          access,
-          isRecovery,
-          now,
-          createId,
-        });
-        await writeMutations(transaction, plan.mutations, {lastMutation, now});
-        await saveRejections(transaction, plan.rejections);
-        return {epoch, results: plan.results, records: plan.records};
-      });
+      return enqueuePush({batch, lookups, access, isRecovery});
     },
 
     listRejections: async () => selectLatestRejections(database),
