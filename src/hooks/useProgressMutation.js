@@ -1,37 +1,22 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
+import {useExclusiveCallback} from './useExclusiveCallback';
 import {useServiceMutation} from './useService';
 
-/**
- * For a long service method that takes `onProgress`. `run(params)` resolves with
- * the result, or with undefined after a failure or while a run is pending.
- */
+/** For a long service method that takes `onProgress`. Adds `progress`, and `run(params)`, which acts once on a double tap. */
 export function useProgressMutation(service, method, options) {
   const {mutateAsync, ...mutation} = useServiceMutation(service, method, {
     gcTime: 0,
     ...options,
   });
   const [progress, setProgress] = useState(0);
-  const isRunningRef = useRef(false);
+  // Whole percents keep a run to 100 renders.
+  const onProgress = value => setProgress(Math.floor(value * 100) / 100);
 
-  async function run(params) {
-    if (isRunningRef.current) {
-      return undefined;
-    }
-    isRunningRef.current = true;
+  const [run] = useExclusiveCallback(params => {
     setProgress(0);
-    try {
-      return await mutateAsync({
-        ...params,
-        // Whole percents keep a run to 100 renders.
-        onProgress: value => setProgress(Math.floor(value * 100) / 100),
-      });
-    } catch {
-      // The failure is in `mutation.error`.
-      return undefined;
-    } finally {
-      isRunningRef.current = false;
-    }
-  }
+    // A failure reaches the screen as `mutation.error`.
+    return Promise.allSettled([mutateAsync({...params, onProgress})]);
+  });
 
   return {...mutation, progress, run};
 }

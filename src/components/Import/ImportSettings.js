@@ -23,17 +23,15 @@ function KindCard({kind}) {
   const {t, formatError} = useLocalization();
   const {openDialog} = useDialogs();
   const styles = useStyles();
-  const opening = useProgressMutation('importing', 'chooseFile');
+  const opening = useProgressMutation('importing', 'chooseFile', {
+    onSuccess(openedFile) {
+      if (openedFile) {
+        openDialog(ImportDialog, openedFile);
+      }
+    },
+  });
   const template = useFileSending('exporting', 'saveTemplate');
   const title = t(`importing.kinds.${kind}`);
-
-  async function chooseFile() {
-    const openedFile = await opening.run({kind});
-    if (openedFile) {
-      opening.reset();
-      openDialog(ImportDialog, openedFile);
-    }
-  }
 
   return (
     <Card gap={16}>
@@ -61,7 +59,7 @@ function KindCard({kind}) {
           title={t('importing.chooseFile')}
           label={t('importing.chooseFileFor', {kind: title})}
           isLoading={opening.isPending}
-          onPress={chooseFile}
+          onPress={() => opening.run({kind})}
         />
         <Button
           variant="link"

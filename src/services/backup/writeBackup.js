@@ -31,10 +31,13 @@ async function readPage(executor, {afterSequence, storeId}) {
     afterSequence,
     limit: MUTATIONS_PER_PAGE,
   });
-  const isLastPage = mutations.length < MUTATIONS_PER_PAGE;
+  const lastSequence = await getLastSequence(executor);
+  const isLastPage =
+    (mutations[mutations.length - 1]?.sequence ?? lastSequence) ===
+    lastSequence;
   return {
     mutations,
-    lastSequence: await getLastSequence(executor),
+    lastSequence,
     summary: isLastPage ? await readSummary(executor, storeId) : null,
   };
 }

@@ -20,6 +20,8 @@ const NUMBER_FIELDS = [...MONEY_FIELDS, 'stock', 'reorderLevel', 'taxRate'];
 /** Longer than any field allows, and short enough for the fields' patterns to stay fast. */
 const MAX_CHECKED_LENGTH = 2000;
 const PERCENT_SCALE = 10 ** PERCENT_DECIMALS;
+/** An undecodable byte, or UTF-8 that was once read as Windows-1252, such as `Ã¼` for `ü`. */
+const DAMAGED_TEXT_PATTERN = /\ufffd|Ã[\u00a1-\u00bf]|â€|â‚¬/;
 const TRUE_PATTERN = /^(y|yes|true|t|1|x|j|ja|wahr|taxable)$/i;
 const FALSE_PATTERN = /^(n|no|false|f|0|nein|falsch|none|shipping)$/i;
 /** What spreadsheets and databases write for no number or code; `parent` is WooCommerce's. */
@@ -85,7 +87,10 @@ export function createNumberReaders({rows}, columns, currencyExponent) {
   function createReader({min = 0, max, exponent = 0, scale = 1, ...options}) {
     return (text = '', field) => {
       // A price of `n/a` is listed, since the product would have none at the register.
-      if (text === '' || (field !== 'price' && MISSING_VALUE_PATTERN.test(text))) {
+      if (
+        text === '' ||
+        (field !== 'price' && MISSING_VALUE_PATTERN.test(text))
+      ) {
         return undefined;
       }
       const {value, errorCode} = parseNumber(text, {
@@ -127,7 +132,7 @@ export function validateValues(kind, values) {
       );
       const code =
         error?.issues[0].message ??
-        (value.includes('\ufffd') ? 'invalidCharacter' : null);
+        (DAMAGED_TEXT_PATTERN.test(value) ? 'invalidCharacter' : null);
       if (code) {
         throw new RowError(code, field, value);
       }

@@ -41,11 +41,15 @@ function assertCellCount(cells, headers, columns) {
   }
 }
 
-function assertIdentifiable({name, sku, barcode}, columns) {
+function assertIdentifiable({id, name, sku, barcode}, columns) {
   if (!name && ('name' in columns || !(sku || barcode))) {
     throw new RowError('missingName');
   }
-  if (TOTAL_ROW_NAME.test(name) && !sku && !barcode && 'price' in columns) {
+  if (
+    TOTAL_ROW_NAME.test(name) &&
+    !(id || sku || barcode) &&
+    'price' in columns
+  ) {
     throw new RowError('totalRow', 'name', name);
   }
 }

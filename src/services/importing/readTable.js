@@ -67,28 +67,31 @@ function assertPlainText(textStart) {
   }
 }
 
-function countFilledCells(cells) {
-  return cells.filter(cell => cell.trim() !== '').length;
-}
-
-/** Returns the delimiter and the row with the most known headers, else with the most cells. */
+/** Returns the row and delimiter with the most known headers, then the most cells of plain words, then the first. */
 function findHeader(textStart, kind) {
-  let best = {score: 0};
-  for (const delimiter of DELIMITERS) {
-    const {data} = Papa.parse(textStart, {
+  const candidates = DELIMITERS.flatMap(delimiter =>
+    Papa.parse(textStart, {
       delimiter,
       newline: '\n',
       preview: HEADER_SEARCH_ROW_COUNT,
       skipEmptyLines: 'greedy',
-    });
-    for (const cells of data.filter(row => row.length <= MAX_COLUMN_COUNT)) {
-      const score =
-        Object.keys(matchColumns(kind, cells)).length * MAX_COLUMN_COUNT +
-        countFilledCells(cells);
-      best = score > best.score ? {score, delimiter, cells} : best;
-    }
-  }
-  return best;
+    })
+      .data.filter(cells => cells.length <= MAX_COLUMN_COUNT)
+      .map((cells, rowIndex) => ({
+        delimiter,
+        cells,
+        rowIndex,
+        knownCount: Object.keys(matchColumns(kind, cells)).length,
+        wordCount: cells.filter(cell => /^\D+$/.test(cell.trim())).length,
+      })),
+  );
+  const [header = {}] = candidates.sort(
+    (left, right) =>
+      right.knownCount - left.knownCount ||
+      right.wordCount - left.wordCount ||
+      left.rowIndex - right.rowIndex,
+  );
+  return header;
 }
 
 function countLineEnds(text, start, end) {
