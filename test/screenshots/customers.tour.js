@@ -18,6 +18,7 @@ defineTour('customers', async tour => {
 
   await steps.clickAction('common.delete');
   await steps.submitDialog(t('records.archive'));
+  await tour.page.getByRole('status').waitFor();
   await steps.toggleFilter(t('common.archived'));
   await steps.openRow('Amelia Hart');
   await capture('archived');

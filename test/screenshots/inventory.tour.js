@@ -38,7 +38,7 @@ defineTour('inventory', async tour => {
   await steps.clickAction('inventory.newTitle');
   await steps.clickDialogAction('common.save');
   await capture('form-errors');
-  await steps.dialog.getByRole('radio').last().scrollIntoViewIfNeeded();
+  await steps.dialog.getByRole('combobox').last().scrollIntoViewIfNeeded();
   await steps.captureDialog('form-end');
 
   await steps.clickAction('inventory.categories.title');

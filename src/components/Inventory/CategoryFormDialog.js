@@ -39,6 +39,7 @@ export function CategoryFormDialog({record, ...dialogProps}) {
               value: color,
               label: t(`inventory.colors.${color}`),
               color: SWATCHES[color].shade,
+              tint: SWATCHES[color].tint,
             }))}
           />
         </>

@@ -67,6 +67,7 @@ export function InventoryHeader({onAdd}) {
     <>
       <DocumentActions
         isCompact
+        hasCsv={false}
         getDocument={() => reports.getInventoryDocument({actorId: user.id})}
       />
       <NewRecordButton textKey="inventory" onPress={onAdd} />

@@ -1,6 +1,5 @@
-import {Divider} from 'common/Card';
 import {Dialog} from 'common/dialogs/Dialog';
-import {FormDialog, useSchemaForm} from 'common/forms';
+import {FieldRow, FormDialog, useSchemaForm} from 'common/forms';
 import {ErrorState, LoadingState} from 'common/States';
 import {NameField} from 'components/Records/ContactFields';
 import {pickChangedValues} from 'components/Records/pickChangedValues';
@@ -18,7 +17,7 @@ import {
 import {createFormValues, productFormSchema} from './productForm';
 import {ProductImageField} from './ProductImageField';
 
-const DIALOG_WIDTH = 680;
+const DIALOG_WIDTH = 760;
 
 function ProductForm({product, defaultValues, actorId, onClose}) {
   const {t} = useLocalization();
@@ -49,14 +48,15 @@ function ProductForm({product, defaultValues, actorId, onClose}) {
       title={t(product ? 'inventory.editTitle' : 'inventory.createTitle')}
       width={DIALOG_WIDTH}
       onClose={onClose}>
-      <NameField form={form} autoFocus={!product} />
-      <ProductImageField form={form} />
+      <FieldRow>
+        <NameField form={form} autoFocus={!product} />
+        <ProductImageField form={form} />
+      </FieldRow>
       <PriceFields form={form} />
-      <CodeFields form={form} />
-      <StockFields form={form} />
-      <Divider />
-      <GroupingFields form={form} actorId={actorId} />
       <TaxFields form={form} />
+      <StockFields form={form} />
+      <CodeFields form={form} />
+      <GroupingFields form={form} actorId={actorId} />
     </FormDialog>
   );
 }

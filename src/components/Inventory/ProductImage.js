@@ -27,7 +27,11 @@ function StoredPhoto({photoId}) {
 }
 
 function ImageContent({product, shade, size}) {
-  const icon = PRODUCT_ICONS[product.icon];
+  // A product has no name, and so no initials, while its form is empty.
+  const icon =
+    PRODUCT_ICONS[
+      product.name.trim() ? product.icon : product.icon ?? 'package'
+    ];
   if (product.photoUri) {
     return <Photo uri={product.photoUri} />;
   }

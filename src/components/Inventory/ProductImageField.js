@@ -1,6 +1,7 @@
 import {Button} from 'common/Button';
 import {useDialogs} from 'common/dialogs/context';
 import {MenuDialog} from 'common/dialogs/MenuDialog';
+import {FieldFrame} from 'common/forms';
 import {Row} from 'common/Stack';
 import {useErrorToast} from 'components/Records/useErrorToast';
 import {usePlatform} from 'hooks/useServices';
@@ -64,14 +65,20 @@ export function ProductImageField({form}) {
   }
 
   return (
-    <Row isWrapping>
-      <ProductImage product={product} color={category?.color} size={48} />
-      <Button title={t('inventory.icon')} icon={Shapes} onPress={chooseIcon} />
-      <Button
-        title={t('inventory.photo')}
-        icon={Camera}
-        onPress={() => choosePhoto().catch(showError)}
-      />
-    </Row>
+    <FieldFrame label={t('inventory.tileImage')}>
+      <Row isWrapping>
+        <ProductImage product={product} color={category?.color} size={48} />
+        <Button
+          title={t('inventory.icon')}
+          icon={Shapes}
+          onPress={chooseIcon}
+        />
+        <Button
+          title={t('inventory.photo')}
+          icon={Camera}
+          onPress={() => choosePhoto().catch(showError)}
+        />
+      </Row>
+    </FieldFrame>
   );
 }

@@ -1,13 +1,14 @@
 import {useDialogs} from 'common/dialogs/context';
-import {ListRow} from 'common/ListRow';
 import {ScreenBody} from 'common/Screen';
 import {Text} from 'common/Text';
 import {RecordDetail} from 'components/Records/RecordDetail';
 import {useServiceQuery} from 'hooks/useService';
 import {useLocalization} from 'localization';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import {DiscountFormDialog} from './DiscountFormDialog';
 import {FigureCard} from './FigureCard';
 import {formatDiscountValue} from './formatDiscountValue';
+import {PromotionRow} from './PromotionRow';
 import {StatusBadge} from './StatusBadge';
 
 function getStatus({active, archived}) {
@@ -17,7 +18,9 @@ function getStatus({active, archived}) {
 export function DiscountRow({record, ...rowProps}) {
   const localizer = useLocalization();
   return (
-    <ListRow
+    <PromotionRow
+      icon={BadgePercent}
+      color="green"
       title={record.name}
       subtitle={localizer.t('promotions.valueOff', {
         value: formatDiscountValue(record, localizer),

@@ -79,7 +79,7 @@ export function IssueGiftCardDialog({onClose}) {
   return (
     <FormDialog
       form={form}
-      width={560}
+      width={640}
       title={t('promotions.giftCards.newTitle')}
       submitTitle={t('promotions.giftCards.issue')}
       onClose={onClose}>
@@ -112,7 +112,7 @@ export function TopUpGiftCardDialog({giftCard, onClose}) {
   return (
     <FormDialog
       form={form}
-      width={560}
+      width={640}
       title={t('promotions.giftCards.topUpTitle')}
       subtitle={giftCard.code}
       submitTitle={t('promotions.giftCards.topUp')}

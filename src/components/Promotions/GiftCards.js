@@ -1,6 +1,5 @@
 import {Button} from 'common/Button';
 import {useDialogs} from 'common/dialogs/context';
-import {ListRow} from 'common/ListRow';
 import {Row} from 'common/Stack';
 import {Text} from 'common/Text';
 import {LedgerRow} from 'components/Records/LedgerRow';
@@ -17,8 +16,10 @@ import {useLocalization} from 'localization';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Gift from 'lucide-react-native/icons/gift';
 import {FigureCard} from './FigureCard';
 import {TopUpGiftCardDialog} from './GiftCardDialogs';
+import {PromotionRow} from './PromotionRow';
 import {StatusBadge} from './StatusBadge';
 
 const FUNDING_REASONS = ['issue', 'top_up'];
@@ -34,7 +35,9 @@ export function GiftCardRow({
     'date',
   );
   return (
-    <ListRow
+    <PromotionRow
+      icon={Gift}
+      color="purple"
       title={code}
       subtitle={t('promotions.giftCards.issuedOn', {date})}
       trailing={

@@ -1,13 +1,14 @@
 import {Divider, ValueRow} from 'common/Card';
 import {useDialogs} from 'common/dialogs/context';
-import {ListRow} from 'common/ListRow';
 import {ScreenBody} from 'common/Screen';
 import {RecordDetail} from 'components/Records/RecordDetail';
 import {useServiceQuery} from 'hooks/useService';
 import {useLocalization} from 'localization';
+import Ticket from 'lucide-react-native/icons/ticket';
 import {FigureCard} from './FigureCard';
 import {formatDiscountValue} from './formatDiscountValue';
 import {PromoCodeFormDialog} from './PromoCodeFormDialog';
+import {PromotionRow} from './PromotionRow';
 import {StatusBadge} from './StatusBadge';
 
 function formatUses({uses, maxUses}, {t}) {
@@ -20,7 +21,9 @@ export function PromoCodeRow({record, ...rowProps}) {
   const localizer = useLocalization();
   const value = formatDiscountValue(record.discount, localizer);
   return (
-    <ListRow
+    <PromotionRow
+      icon={Ticket}
+      color="blue"
       title={record.code}
       subtitle={`${localizer.t('promotions.valueOff', {value})} · ${formatUses(
         record,
@@ -63,7 +66,11 @@ export function PromoCodeDetail({id}) {
             />
             <ValueRow
               label={t('promotions.promoCodes.uses')}
-              value={formatUses(promoCode, localizer)}
+              value={
+                promoCode.maxUses === null
+                  ? promoCode.uses
+                  : formatUses(promoCode, localizer)
+              }
             />
           </FigureCard>
         </ScreenBody>

@@ -7,7 +7,7 @@ export function ContactRow({record, ...rowProps}) {
   return (
     <ListRow
       title={name}
-      subtitle={[contact, email, phone].filter(Boolean).join(' · ')}
+      subtitle={[contact, email, phone].filter(Boolean).slice(0, 2).join(' · ')}
       leading={<Avatar name={name} />}
       {...rowProps}
     />

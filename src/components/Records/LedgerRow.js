@@ -12,7 +12,7 @@ export function LedgerRow({entry, reasonText, note, formatDelta}) {
   const sign = ['−', '', '+'][Math.sign(delta) + 1];
   return (
     <ListRow
-      title={printedNumber ? `${reasonText} · #${printedNumber}` : reasonText}
+      title={printedNumber ? `${reasonText} · ${printedNumber}` : reasonText}
       subtitle={[formatMoment(entry), userName, note]
         .filter(Boolean)
         .join(' · ')}

@@ -3,6 +3,7 @@ import {Button, IconButton} from 'common/Button';
 import {useSelection} from 'common/ListDetail';
 import {Screen, ScreenHeader} from 'common/Screen';
 import {EmptyState, QueryState} from 'common/States';
+import {Text} from 'common/Text';
 import {useLocalization} from 'localization';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -24,7 +25,7 @@ function HeaderButton({title, isLoading, ...props}) {
  */
 export function RecordDetail({table, query, onEdit, children}) {
   const {t} = useLocalization();
-  const {gutter} = useLayout();
+  const {gutter, isPhone} = useLayout();
   const {clearSelection, onBack} = useSelection();
   const record = query.data;
   const removalAction = useRemovalAction({
@@ -32,11 +33,15 @@ export function RecordDetail({table, query, onEdit, children}) {
     record,
     onRemoved: clearSelection,
   });
+  const blockStyle = [styles.block, {marginHorizontal: gutter}];
+  const name = record?.name ?? record?.code ?? t('common.loading');
+  // Between three buttons a phone would cut the name short.
+  const isNameBelowHeader = isPhone && Boolean(onEdit);
 
   return (
     <Screen>
       <ScreenHeader
-        title={record?.name ?? record?.code ?? t('common.loading')}
+        title={isNameBelowHeader ? t(`records.kinds.${table}`) : name}
         onBack={onBack}>
         {onEdit && record?.deletedAt === null && (
           <>
@@ -49,11 +54,20 @@ export function RecordDetail({table, query, onEdit, children}) {
           </>
         )}
       </ScreenHeader>
+      {isNameBelowHeader && (
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={4}
+          style={blockStyle}>
+          {name}
+        </Text>
+      )}
       {record?.archived && (
         <Banner
           tone="warning"
           message={t('records.archivedNotice')}
-          style={[styles.notice, {marginHorizontal: gutter}]}
+          style={blockStyle}
         />
       )}
       <QueryState query={query}>
@@ -69,4 +83,4 @@ export function RecordDetail({table, query, onEdit, children}) {
   );
 }
 
-const styles = StyleSheet.create({notice: {marginBottom: 16}});
+const styles = StyleSheet.create({block: {marginBottom: 16}});

@@ -50,12 +50,13 @@ export function RecordSelectField({
   }
 
   return (
-    <FieldFrame label={label} error={error}>
-      <Row>
+    <FieldFrame label={label}>
+      <Row align="flex-start">
         <Column isFlexible>
           <SelectField
             isLabelHidden
             label={label}
+            error={error}
             options={options}
             value={
               options.some(option => option.value === value) ? value : null

@@ -6,7 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import {StyleSheet} from 'react-native';
 import {RADIUS} from 'theme';
 
-/** One colour among `options` (`{value, label, color}`); a check marks the chosen one. */
+/** One colour among `options` (`{value, label, color, tint}`). With `tint`, `color` is only the ring. */
 export function SwatchField({options, value, onChange, ...frameProps}) {
   return (
     <FieldFrame {...frameProps}>
@@ -18,9 +18,19 @@ export function SwatchField({options, value, onChange, ...frameProps}) {
             label={option.label}
             aria-checked={option.value === value}
             onPress={() => onChange(option.value)}
-            style={[styles.swatch, {backgroundColor: option.color}]}>
+            style={[
+              styles.swatch,
+              {
+                backgroundColor: option.tint ?? option.color,
+                borderColor: option.color,
+              },
+            ]}>
             {option.value === value && (
-              <Icon icon={Check} color="textInverse" strokeWidth={3} />
+              <Icon
+                icon={Check}
+                color={option.tint ? option.color : 'textInverse'}
+                strokeWidth={3}
+              />
             )}
           </Touchable>
         ))}
@@ -35,6 +45,7 @@ const styles = StyleSheet.create({
     height: 44,
     alignItems: 'center',
     justifyContent: 'center',
+    borderWidth: 2,
     borderRadius: RADIUS.round,
   },
 });

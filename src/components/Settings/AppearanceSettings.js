@@ -1,9 +1,4 @@
-import {
-  DEFAULT_ACCENT_COLOR,
-  FONT_FAMILIES,
-  FONT_SCALES,
-  RECORD_INPUT_SCHEMAS,
-} from '@tillwell/core';
+import {FONT_FAMILIES, FONT_SCALES, RECORD_INPUT_SCHEMAS} from '@tillwell/core';
 import {Card} from 'common/Card';
 import {ChoiceField, FieldRow, TextField} from 'common/forms';
 import {Text} from 'common/Text';
@@ -15,18 +10,10 @@ import {useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {createStyles, createTheme, RADIUS, SWATCHES} from 'theme';
+import {createStyles, createTheme, RADIUS} from 'theme';
+import {ACCENT_COLORS} from 'theme/accentColors';
 
 const FONT_SIZE_NAMES = ['small', 'medium', 'large'];
-const ACCENT_COLORS = {
-  orange: DEFAULT_ACCENT_COLOR,
-  ...Object.fromEntries(
-    ['pink', 'purple', 'blue', 'teal', 'green', 'gray'].map(name => [
-      name,
-      SWATCHES[name].shade,
-    ]),
-  ),
-};
 
 function isValidColor(text) {
   return RECORD_INPUT_SCHEMAS.stores.shape.accentColor.safeParse(text).success;

@@ -19,7 +19,7 @@ export default {
     add: 'Kunde anlegen',
     newTitle: 'Neuer Kunde',
     editTitle: 'Kunde bearbeiten',
-    search: 'Name, E-Mail, Telefon',
+    search: 'Name, E-Mail, Tel.',
     emptyTitle: 'Noch keine Kunden',
     emptyMessage:
       'Legen Sie Kunden an, um Belege zu mailen, Rechnungen zu schreiben und ihre Einkäufe zu sehen.',

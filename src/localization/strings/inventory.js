@@ -54,7 +54,7 @@ export default {
     printLabel: 'Label',
     categories: {
       title: 'Categories',
-      subtitle: 'The register shows them in this order. Tap one to edit it.',
+      subtitle: 'In the register’s order. Tap one to edit it.',
       add: 'Add category',
       newTitle: 'New category',
       editTitle: 'Edit category',
@@ -101,6 +101,11 @@ export default {
       count_correction: 'Count corrected after sync',
     },
     createTitle: 'Create product',
+    errors: {
+      photoCameraRefused:
+        'Tillwell may not use the camera. Allow it in the device’s settings, or choose an existing photo.',
+    },
+    tileImage: 'Picture on the register',
     icons: {
       apple: 'Apple',
       banana: 'Banana',
@@ -169,7 +174,7 @@ export default {
     add: 'Artikel anlegen',
     newTitle: 'Neuer Artikel',
     editTitle: 'Artikel bearbeiten',
-    search: 'Name, Nr. oder Barcode',
+    search: 'Name, Nr., Barcode',
     emptyTitle: 'Noch keine Artikel',
     emptyMessage: 'Legen Sie an, was Sie verkaufen, mit Preis und Bestand.',
     placeholderTitle: 'Wählen Sie einen Artikel',
@@ -219,8 +224,7 @@ export default {
     printLabel: 'Etikett',
     categories: {
       title: 'Kategorien',
-      subtitle:
-        'Die Kasse zeigt sie in dieser Reihenfolge. Zum Bearbeiten antippen.',
+      subtitle: 'Reihenfolge wie an der Kasse. Zum Bearbeiten antippen.',
       add: 'Kategorie anlegen',
       newTitle: 'Neue Kategorie',
       editTitle: 'Kategorie bearbeiten',
@@ -267,6 +271,11 @@ export default {
       count_correction: 'Zählung nach Abgleich korrigiert',
     },
     createTitle: 'Artikel anlegen',
+    errors: {
+      photoCameraRefused:
+        'Tillwell darf die Kamera nicht verwenden. Erlauben Sie es in den Geräteeinstellungen oder wählen Sie ein vorhandenes Foto.',
+    },
+    tileImage: 'Bild an der Kasse',
     icons: {
       apple: 'Apfel',
       banana: 'Banane',

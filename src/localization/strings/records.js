@@ -20,6 +20,13 @@ export default {
     missingTitle: 'This entry was deleted',
     scan: 'Scan',
     new: 'New',
+    kinds: {
+      products: 'Product',
+      customers: 'Customer',
+      suppliers: 'Supplier',
+      discounts: 'Discount',
+      promoCodes: 'Promo code',
+    },
   },
   de: {
     address: 'Adresse',
@@ -44,5 +51,12 @@ export default {
     missingTitle: 'Dieser Eintrag wurde gelöscht',
     scan: 'Scannen',
     new: 'Neu',
+    kinds: {
+      products: 'Artikel',
+      customers: 'Kunde',
+      suppliers: 'Lieferant',
+      discounts: 'Rabatt',
+      promoCodes: 'Aktionscode',
+    },
   },
 };
