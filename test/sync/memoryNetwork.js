@@ -38,7 +38,7 @@ export function createMemoryNetwork() {
         listenersByHost.set(host, onSocket);
         return {port, close: async () => listenersByHost.delete(host)};
       }
-      function adapter(config) {
+      async function adapter(config) {
         const request = {...formatHttpRequest(config), config};
         const deliverRequest = () => deliver(request);
         return network.intercept?.(request, deliverRequest) ?? deliverRequest();

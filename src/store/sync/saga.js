@@ -16,7 +16,7 @@ import {sessionExpired, syncStatusChanged} from './slice';
 
 export const POLL_INTERVAL_MS = 3000;
 export const FIRST_RETRY_MS = 1000;
-export const MAX_RETRY_MS = 30_000;
+export const MAX_RETRY_MS = 15_000;
 
 export function getRoundDelayMs(failureCount) {
   return failureCount === 0
