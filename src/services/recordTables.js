@@ -89,7 +89,8 @@ const RECORD_TABLE_DEFINITIONS = {
   discounts: {mutationType: 'discount', readPermission: 'sell'},
   locations: {
     mutationType: 'location',
-    readPermission: 'sell',
+    // A device that joins a shop chooses its location before anyone signs in.
+    readPermission: null,
     assertVersion: assertDeviceLocationRemains,
   },
   // Products are saved through the products service, which checks their codes.

@@ -27,8 +27,12 @@ export function createRecordsService({
   runAction,
   authorize,
 }) {
-  const authorizeRead = (actorId, table) =>
-    authorize(actorId, getTableDefinition(table).readPermission);
+  async function authorizeRead(actorId, table) {
+    const {readPermission} = getTableDefinition(table);
+    if (readPermission !== null) {
+      await authorize(actorId, readPermission);
+    }
+  }
 
   /** `getChanges(action)` returns the fields to write; a missing `id` creates a record. */
   async function writeRecord({actorId, table, id}, getChanges) {

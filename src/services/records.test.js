@@ -125,7 +125,13 @@ describe('roles', () => {
     });
   });
 
-  test('a locked register reads nothing', async () => {
+  test('locations are listed before anyone signs in', async () => {
+    expect(await listNames('locations', {actorId: null})).toEqual([
+      'Main Street',
+    ]);
+  });
+
+  test('a locked register reads no customers', async () => {
     await expect(listNames('customers', {actorId: null})).rejects.toMatchObject(
       {code: 'forbidden'},
     );

@@ -1,4 +1,7 @@
+import {DEFAULT_PRINTER} from 'services/printing/schemas';
+import {DRAWER_PULSE} from '../fakes/printer';
 import {openShop} from './devices';
+import {createPrinterPage} from './pages/printerPage';
 import {createRecordsPage} from './pages/recordsPage';
 import {expectText, expectVisible} from './waitFor';
 
@@ -67,4 +70,20 @@ test('a gift card is issued, topped up once by a double tap, and deactivated', a
   await expectText(recordsPage.dialog, '$35.00');
   await recordsPage.submitDialog('Deactivate');
   await expectText(recordsPage.getRow(code), 'Inactive');
+});
+
+test('cash for a gift card opens the drawer', async () => {
+  const {page, services, shop, recordsPage} = await openPromotions(
+    'Gift cards',
+  );
+  await services.printing.savePrinter({
+    actorId: shop.ownerId,
+    values: {...DEFAULT_PRINTER, host: '127.0.0.1', hasDrawer: true},
+  });
+
+  await recordsPage.clickButton('New gift card');
+  await recordsPage.fillFields({'Initial balance': '25'});
+  await recordsPage.submitDialog('Issue');
+
+  await createPrinterPage(page).expectJobs([DRAWER_PULSE]);
 });

@@ -91,3 +91,15 @@ test('the device moves to a new location, and the old one can then be deleted', 
   await settingsPage.submitDialog('Delete');
   await expectHidden(settingsPage.getRow('Main Street'));
 });
+
+test('the customer picker adds the searched name and puts it on the sale', async () => {
+  const {page} = await openShop();
+  const recordsPage = createRecordsPage(page);
+
+  await recordsPage.clickButton('Add customer');
+  await recordsPage.fillFields({'Name, email or phone': 'Ada Lane'});
+  await recordsPage.clickDialogButton('New customer');
+  await recordsPage.submitDialog();
+
+  await expectVisible(recordsPage.getText('Ada Lane'));
+});

@@ -12,6 +12,7 @@ import {useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import Tag from 'lucide-react-native/icons/tag';
 import {ROUTES} from 'navigation/routes';
+import {formatPrice} from './formatPrice';
 import {getTaxMode} from './productForm';
 import {ProductFormDialog} from './ProductFormDialog';
 import {ProductImage} from './ProductImage';
@@ -19,7 +20,8 @@ import {StockBadge} from './StockBadge';
 import {useCategory} from './useCategory';
 
 function SummaryCard({product}) {
-  const {t, formatMoney, formatNumber, formatPercent} = useLocalization();
+  const localizer = useLocalization();
+  const {t, formatMoney, formatNumber, formatPercent} = localizer;
   const navigation = useNavigation();
   const {store} = useShop();
   const category = useCategory(product.categoryId);
@@ -50,11 +52,7 @@ function SummaryCard({product}) {
         <Row gap={16}>
           <ProductImage product={product} color={category?.color} size={72} />
           <Column align="flex-start">
-            <Text variant="title">
-              {product.price === null
-                ? t('inventory.openPrice')
-                : formatMoney(product.price)}
-            </Text>
+            <Text variant="title">{formatPrice(product.price, localizer)}</Text>
             <StockBadge product={product} />
           </Column>
         </Row>

@@ -2,12 +2,13 @@ import {ListRow} from 'common/ListRow';
 import {Column} from 'common/Stack';
 import {Text} from 'common/Text';
 import {useLocalization} from 'localization';
+import {formatPrice} from './formatPrice';
 import {ProductImage} from './ProductImage';
 import {StockBadge} from './StockBadge';
 import {useCategory} from './useCategory';
 
 export function ProductRow({product, ...rowProps}) {
-  const {t, formatMoney} = useLocalization();
+  const localizer = useLocalization();
   const category = useCategory(product.categoryId);
   return (
     <ListRow
@@ -18,11 +19,7 @@ export function ProductRow({product, ...rowProps}) {
       }
       trailing={
         <Column gap={2} align="flex-end">
-          <Text weight="SemiBold">
-            {product.price === null
-              ? t('inventory.openPrice')
-              : formatMoney(product.price)}
-          </Text>
+          <Text weight="SemiBold">{formatPrice(product.price, localizer)}</Text>
           <StockBadge product={product} />
         </Column>
       }

@@ -17,9 +17,14 @@ function formatUses({uses, maxUses}, {t}) {
     : t('promotions.promoCodes.limitedUseCount', {uses, maxUses});
 }
 
+/** `discount` is null while a sync has delivered the code but not yet its discount. */
+function formatValue({discount}, localizer) {
+  return discount ? formatDiscountValue(discount, localizer) : '–';
+}
+
 export function PromoCodeRow({record, ...rowProps}) {
   const localizer = useLocalization();
-  const value = formatDiscountValue(record.discount, localizer);
+  const value = formatValue(record, localizer);
   return (
     <PromotionRow
       icon={Ticket}
@@ -49,12 +54,12 @@ export function PromoCodeDetail({id}) {
         <ScreenBody>
           <FigureCard
             label={t('promotions.promoCodes.orderDiscount')}
-            figure={formatDiscountValue(promoCode.discount, localizer)}
+            figure={formatValue(promoCode, localizer)}
             status={promoCode.status}>
             <Divider />
             <ValueRow
               label={t('common.discount')}
-              value={promoCode.discount.name}
+              value={promoCode.discount?.name}
             />
             <ValueRow
               label={t('promotions.promoCodes.validFrom')}
