@@ -120,6 +120,9 @@ export const DEPARTMENTS = [
 /** These categories are taxed at a rate of their own, beside the store's. */
 export const TAX_RATES_BY_CATEGORY = {Home: 9.25};
 
+/** Units that the demo's stock count finds missing. */
+export const SHRINKAGE_BY_NAME = {'Beeswax candle': 1, 'Olive oil soap': 2};
+
 export const CUSTOMERS = [
   {name: 'Amelia Hart', note: 'Collects a sourdough loaf every Saturday.'},
   {name: 'Ben Castillo'},

@@ -3,6 +3,11 @@ import {GIFT_CARDS} from './catalog';
 
 export const HISTORY_DAY_COUNT = 91;
 
+const SHIFT_DAY_COUNT = 10;
+const STOCK_COUNT_DAY = -15;
+const DELIVERY_DAYS = [-70, -49, -28, -7];
+const OPENING_TIME = 6.5 * HOUR_MS;
+const CLOSING_TIME = 19.25 * HOUR_MS;
 const SATURDAY = 6;
 /** From Sunday to Saturday. */
 const SALE_COUNTS_BY_WEEKDAY = [9, 8, 9, 10, 11, 15, 18];
@@ -32,6 +37,7 @@ const EVENT_DAYS = {
   noSale: [-71, -55, -43, -29, -18, -12, -7, -4, -2, -1, 0],
   paidInvoice: [-74, -45, -22],
   openInvoice: [-20, -6, -1],
+  payOut: [-8, -3, 0],
   giftCardSale: [-66, -41, -30, -11, -4],
 };
 
@@ -55,7 +61,7 @@ function planEvent(random, products, hours, type) {
   return {
     type,
     timeOfDay: Math.floor((hour + random.getFraction()) * HOUR_MS),
-    items: ['noSale', 'giftCardIssue'].includes(type)
+    items: ['noSale', 'payOut', 'giftCardIssue'].includes(type)
       ? []
       : planItems(random, products, basket),
   };
@@ -80,6 +86,21 @@ function planShopEvents(random, products, {day, weekday}) {
       }),
     ),
   ];
+}
+
+/** The work before opening and after closing. Today's shift is open at any hour. */
+function planRoutineEvents(day, currentTimeOfDay) {
+  const openingTime =
+    day === 0 ? Math.min(OPENING_TIME, currentTimeOfDay - 1) : OPENING_TIME;
+  return [
+    DELIVERY_DAYS.includes(day) && {type: 'delivery', timeOfDay: OPENING_TIME},
+    day === STOCK_COUNT_DAY && {type: 'stockCount', timeOfDay: CLOSING_TIME},
+    day >= -SHIFT_DAY_COUNT && {type: 'shiftOpening', timeOfDay: openingTime},
+    day >= -SHIFT_DAY_COUNT &&
+      day < 0 && {type: 'shiftClosing', timeOfDay: CLOSING_TIME},
+  ]
+    .filter(Boolean)
+    .map(event => ({...event, items: []}));
 }
 
 /** Returns one `{date, locationId, events}` per day and open location, oldest first, up to the local time `now`. */
@@ -112,11 +133,10 @@ export function planHistory(random, records, {today, now}) {
         ),
       );
     }
-    addBusinessDay(
-      date,
-      mainLocationId,
-      planShopEvents(random, products, {day, weekday}),
-    );
+    addBusinessDay(date, mainLocationId, [
+      ...planRoutineEvents(day, now - Date.parse(today)),
+      ...planShopEvents(random, products, {day, weekday}),
+    ]);
   }
   return businessDays;
 }

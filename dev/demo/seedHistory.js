@@ -1,13 +1,8 @@
-import {
-  addDays,
-  getLocalDate,
-  getLocalTime,
-  MINUTE_MS,
-  sumBy,
-} from '@tillwell/core';
+import {addDays, getLocalDate, getLocalTime, MINUTE_MS} from '@tillwell/core';
 import {createDatabase} from 'database/createDatabase';
 import {createServices} from 'services/createServices';
 import {createEventHandlers} from './createEventHandlers';
+import {createRoutineHandlers, seedOpeningStock} from './routines';
 import {HISTORY_DAY_COUNT, planHistory} from './planHistory';
 import {createRandom} from './random';
 import {seedRecords} from './seedRecords';
@@ -28,40 +23,6 @@ function createSettableClock(realClock) {
   };
 }
 
-/** Stocks each location with what it will sell, so that the catalogue's stock is left today. */
-async function seedOpeningStock(services, records, businessDays) {
-  const {ownerId: actorId, mainLocationId, marketLocationId} = records;
-  for (const locationId of [marketLocationId, mainLocationId]) {
-    await services.shop.chooseLocation({actorId, locationId});
-    const soldItems = businessDays
-      .filter(day => day.locationId === locationId)
-      .flatMap(day => day.events)
-      .filter(event => !['trash', 'openInvoice'].includes(event.type))
-      .flatMap(({type, items}) =>
-        items.map((item, index) =>
-          type === 'refund' && index === 0
-            ? {...item, qty: item.qty - 1}
-            : item,
-        ),
-      );
-    for (const product of records.products) {
-      const soldQty = sumBy(soldItems, item =>
-        item.product === product ? item.qty : 0,
-      );
-      const finalStock =
-        locationId === mainLocationId
-          ? product.stock
-          : Math.floor(product.stock / 3);
-      await services.products.saveProduct({
-        actorId,
-        id: product.id,
-        values: product.values,
-        stock: soldQty + finalStock,
-      });
-    }
-  }
-}
-
 /** Fills the empty database of `platform` with the demo shop, through the real services. */
 export async function seedHistory(platform) {
   const createdAt = platform.clock.getTime();
@@ -80,7 +41,10 @@ export async function seedHistory(platform) {
   });
   await seedOpeningStock(services, records, businessDays);
 
-  const handlers = createEventHandlers({services, database, records, random});
+  const handlers = {
+    ...createEventHandlers({services, database, records, random}),
+    ...createRoutineHandlers({services, records, random, businessDays}),
+  };
   for (const {locationId, events} of businessDays) {
     await services.shop.chooseLocation({actorId: records.ownerId, locationId});
     for (const event of events) {

@@ -4,6 +4,7 @@ import {
   DEPARTMENTS,
   DISCOUNTS,
   PROMO_CODES,
+  SHRINKAGE_BY_NAME,
   TAX_RATES_BY_CATEGORY,
 } from './catalog';
 import STAFF from './staff.json';
@@ -73,7 +74,14 @@ async function seedProducts(services, actorId, addRecords) {
         reorderLevel: REORDER_LEVEL,
       };
       const id = await services.products.saveProduct({actorId, values});
-      products.push({id, values, price, stock, popularity});
+      products.push({
+        id,
+        values,
+        price,
+        stock,
+        popularity,
+        shrinkage: SHRINKAGE_BY_NAME[name] ?? 0,
+      });
     }
   }
   return products;

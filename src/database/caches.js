@@ -1,4 +1,5 @@
 /* Derived values, refreshed in the transaction that adds their source rows. */
+import {LINE_MEASURES, selectLineFacts, selectSums} from './reports/facts';
 
 function addStockMovesToLevels(transaction, firstSequence) {
   return transaction.query(
@@ -29,17 +30,19 @@ function refreshSoldQuantities(transaction, firstSequence) {
 
 const ORDER_STATE_TABLES = ['orders', 'settlements', 'refunds', 'trashRecords'];
 
+/** Its one parameter, `?1`, is the first sequence that counts as a change. */
+const CHANGED_ORDER_IDS = ORDER_STATE_TABLES.map(
+  table =>
+    `SELECT ${
+      table === 'orders' ? 'id' : 'orderId'
+    } FROM ${table} WHERE mutationSequence >= ?1`,
+).join(' UNION ALL ');
+
 function selectFromFirstSettlement(expression) {
   return `(SELECT ${expression} FROM settlements WHERE orderId = orders.id ORDER BY createdAt, id LIMIT 1)`;
 }
 
 function refreshOrderStates(transaction, firstSequence) {
-  const changedOrderIds = ORDER_STATE_TABLES.map(
-    table =>
-      `SELECT ${
-        table === 'orders' ? 'id' : 'orderId'
-      } FROM ${table} WHERE mutationSequence >= ?`,
-  );
   return transaction.query(
     `UPDATE orders SET
       settlementId = ${selectFromFirstSettlement('id')},
@@ -61,18 +64,57 @@ function refreshOrderStates(transaction, firstSequence) {
         ) THEN 'partially_refunded'
         ELSE 'refunded'
       END
-    WHERE id IN (${changedOrderIds.join(' UNION ALL ')})`,
-    ORDER_STATE_TABLES.map(() => firstSequence),
+    WHERE id IN (${CHANGED_ORDER_IDS})`,
+    [firstSequence],
   );
 }
 
+/** Returns the statement that adds (`+`) or subtracts (`-`) the changed orders' line facts. */
+function createMonthlySalesStatement(operator, sequenceLimit) {
+  const facts = selectLineFacts({
+    saleFilter: {sql: `orders.id IN (${CHANGED_ORDER_IDS})`, params: []},
+    refundFilter: {
+      sql: `refunds.orderId IN (${CHANGED_ORDER_IDS})`,
+      params: [],
+    },
+    sequenceLimit,
+  });
+  const keyColumns = 'month, productId, locationId, taxRate';
+  return `INSERT OR REPLACE INTO monthlyProductSales (${keyColumns}, ${LINE_MEASURES.join(
+    ', ',
+  )})
+    SELECT ${keyColumns}, ${LINE_MEASURES.map(
+    measure => `COALESCE(cached.${measure}, 0) ${operator} changes.${measure}`,
+  ).join(', ')}
+    FROM (
+      SELECT strftime('%s', localTime / 1000, 'unixepoch', 'start of month') * 1000 AS month,
+        productId, locationId, taxRate, ${selectSums(LINE_MEASURES)}
+      FROM (${facts.sql}) GROUP BY ${keyColumns}
+    ) AS changes
+    LEFT JOIN monthlyProductSales AS cached USING (${keyColumns})`;
+}
+
+const SUBTRACT_EARLIER_SALES = createMonthlySalesStatement('-', '?1');
+const ADD_CURRENT_SALES = createMonthlySalesStatement('+');
+
+/**
+ * Takes out what the changed orders contributed in their old state, and adds their
+ * new state, so rows may arrive in any order. A new order starts as an invoice,
+ * which contributes nothing.
+ */
+async function refreshOrderCaches(transaction, firstSequence) {
+  await transaction.query(SUBTRACT_EARLIER_SALES, [firstSequence]);
+  await refreshOrderStates(transaction, firstSequence);
+  await transaction.query(ADD_CURRENT_SALES, [firstSequence]);
+}
+
 /** Tables that hold only derived values. */
-export const CACHE_TABLES = ['stockLevels'];
+export const CACHE_TABLES = ['stockLevels', 'monthlyProductSales'];
 
 const CACHES = [
   {sourceTables: ['stockMoves'], refresh: addStockMovesToLevels},
   {sourceTables: ['stockMoves', 'products'], refresh: refreshSoldQuantities},
-  {sourceTables: ORDER_STATE_TABLES, refresh: refreshOrderStates},
+  {sourceTables: ORDER_STATE_TABLES, refresh: refreshOrderCaches},
 ];
 
 /** Accounts for the rows of `tables` (a Set) written from `firstSequence` on. */

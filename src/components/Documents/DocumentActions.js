@@ -3,13 +3,14 @@ import {useDialogs} from 'common/dialogs/context';
 import {Row} from 'common/Stack';
 import {showToast} from 'common/toasts';
 import {EmailDialog} from 'components/Mail/EmailDialog';
+import {useExclusiveCallback} from 'hooks/useExclusiveCallback';
 import {useServices} from 'hooks/useServices';
 import {useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import Download from 'lucide-react-native/icons/download';
 import Mail from 'lucide-react-native/icons/mail';
 import Printer from 'lucide-react-native/icons/printer';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {exceedsPdfRowLimit} from 'services/documents/tablePdf';
 
 function useDocumentTasks({getDocument, emailTo}) {
@@ -65,23 +66,16 @@ export function DocumentActions({
   const {t, formatError} = useLocalization();
   const tasks = useDocumentTasks({getDocument, emailTo});
   const [runningTitle, setRunningTitle] = useState(null);
-  const isRunningRef = useRef(false);
-
-  async function runTask({title, task}) {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
+  const [runTask] = useExclusiveCallback(async ({title, task}) => {
     setRunningTitle(title);
     try {
       await task();
     } catch (error) {
       showToast(formatError(error, 'documentFailed'), {isError: true});
     } finally {
-      isRunningRef.current = false;
       setRunningTitle(null);
     }
-  }
+  });
 
   const actions = [
     {

@@ -20,12 +20,28 @@ export function getCellType(row, column) {
     : row.cellTypes?.[column.key] ?? column.type;
 }
 
-/** Returns a cell as the screen and the PDF show it. A `time` column holds local times and has a `format`. */
-export function formatCell(row, column, localizer) {
-  const value = row[column.key] ?? null;
-  return value === null
+/** A `time` column holds local times and has a `format`. A missing value is empty. */
+export function formatValue(value, column, localizer) {
+  return (value ?? null) === null
     ? ''
-    : DISPLAY_FORMATTERS[getCellType(row, column)](value, localizer, column);
+    : DISPLAY_FORMATTERS[column.type](value, localizer, column);
+}
+
+/** Returns a cell as the screen and the PDF show it. */
+export function formatCell(row, column, localizer) {
+  const type = getCellType(row, column);
+  return formatValue(
+    row[column.key],
+    type === column.type ? column : {type},
+    localizer,
+  );
+}
+
+/** Formats a mark on a chart's value axis, which may lie between two units. */
+export function formatAxisValue(value, {type}, {formatMoney, formatNumber}) {
+  return type === 'money'
+    ? formatMoney(Math.round(value), {isShort: true})
+    : formatNumber(value);
 }
 
 /** Returns a section's totals as a row whose first cell says so, or null. */

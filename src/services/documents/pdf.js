@@ -65,8 +65,9 @@ export async function createPdf({fonts}) {
   const pdf = await PDFDocument.create();
   pdf.registerFontkit(fontkit);
   pdf.setCreator('Tillwell');
+  // Subsetting drops glyphs at odd offsets, so these font files are padded to even ones.
   const embedFont = async name =>
-    pdf.embedFont(new Uint8Array(await fonts.readFont(name)));
+    pdf.embedFont(new Uint8Array(await fonts.readFont(name)), {subset: true});
   return {
     pdf,
     regularFont: await embedFont('Inter-Regular'),

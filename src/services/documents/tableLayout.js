@@ -1,9 +1,9 @@
-import {sumBy} from '@tillwell/core';
 import {formatCell, getTotalsRow, isNumericColumn} from './cells';
+import {distributeWidth, getMinimumWidth} from './columnWidths';
 import {measureText} from './pdf';
 
-export const CELL_PADDING = 5;
-export const FONT_SIZE = 9;
+const CELL_PADDING = 5;
+const FONT_SIZE = 9;
 
 /** Longer text wraps. */
 const MIN_TEXT_WIDTH = 90;
@@ -61,39 +61,16 @@ export function measureSection(section, localizer, {regularFont, boldFont}) {
   };
 }
 
-export function getMinimumWidth({columns}) {
-  return sumBy(columns, column => column.minWidth);
-}
-
 /** Fills `tableWidth`. Text wraps first; when that is not enough, the font shrinks. */
-export function fitColumns(section, tableWidth) {
-  const minWidth = getMinimumWidth(section);
-  const preferredWidth = sumBy(
-    section.columns,
-    column => column.preferredWidth,
-  );
-  const scale = Math.min(1, tableWidth / minWidth);
-
-  function getWidth(column) {
-    if (scale < 1) {
-      return column.minWidth * scale;
-    }
-    if (preferredWidth <= tableWidth) {
-      return (
-        column.preferredWidth +
-        (tableWidth - preferredWidth) / section.columns.length
-      );
-    }
-    const share = (tableWidth - minWidth) / (preferredWidth - minWidth);
-    return column.minWidth + (column.preferredWidth - column.minWidth) * share;
-  }
-
+export function fitColumns({columns}, tableWidth) {
+  const scale = Math.min(1, tableWidth / getMinimumWidth(columns));
+  const widths = distributeWidth(columns, tableWidth);
   return {
     size: FONT_SIZE * scale,
     padding: CELL_PADDING * scale,
-    columns: section.columns.map(column => ({
+    columns: columns.map((column, index) => ({
       ...column,
-      width: getWidth(column),
+      width: widths[index] * scale,
     })),
   };
 }

@@ -1,4 +1,7 @@
 import {DomainError, sumBy} from '@tillwell/core';
+import {formatValue} from './cells';
+import {getMinimumWidth} from './columnWidths';
+import {CHART_HEIGHT, drawChart} from './chartPdf';
 import {
   createPdf,
   drawText,
@@ -7,7 +10,7 @@ import {
   PDF_COLORS,
   wrapText,
 } from './pdf';
-import {fitColumns, getMinimumWidth, measureSection} from './tableLayout';
+import {fitColumns, measureSection} from './tableLayout';
 
 export const MAX_PDF_ROWS = 5000;
 
@@ -16,6 +19,7 @@ const FOOTER_HEIGHT = 20;
 const LINE_SPACING = 1.3;
 const ROW_PADDING = 4;
 const SECTION_GAP = 18;
+const FIGURES_HEIGHT = 44;
 /** A section's title stays with its header and first row. */
 const SECTION_START_HEIGHT = 90;
 
@@ -66,6 +70,10 @@ function createPageWriter(pdf, [pageWidth, pageHeight]) {
         writeLines(lines, style, top - ROW_PADDING),
       );
       top -= height;
+    },
+    writeBlock(height, drawBlock) {
+      top -= height;
+      drawBlock(page, {x: MARGIN, y: top, width, height});
     },
     writeRule() {
       page.drawLine({
@@ -133,6 +141,33 @@ function writeSection(writer, section, {regularFont, boldFont}) {
   }
 }
 
+/** The key figures side by side, each under its label. */
+function writeFigures(writer, figures, {regularFont, boldFont}, localizer) {
+  writer.writeBlock(FIGURES_HEIGHT, (page, {x, y, width}) => {
+    const figureWidth = width / figures.length;
+    figures.forEach((figure, index) => {
+      const position = {
+        x: x + index * figureWidth,
+        maxWidth: figureWidth - ROW_PADDING,
+      };
+      const labelStyle = {
+        ...position,
+        font: regularFont,
+        size: 8,
+        y: y + 22,
+        color: PDF_COLORS.textSecondary,
+      };
+      drawText(page, fitText(figure.label, labelStyle), labelStyle);
+      drawText(page, formatValue(figure.value, figure, localizer), {
+        ...position,
+        font: boldFont,
+        size: 13,
+        y: y + 4,
+      });
+    });
+  });
+}
+
 function writeFooters(pdf, text, {font, t}) {
   const pages = pdf.getPages();
   const style = {font, size: 8, y: MARGIN - 8, color: PDF_COLORS.textSecondary};
@@ -156,7 +191,7 @@ export function exceedsPdfRowLimit({sections}) {
 
 /** Returns the bytes of a paginated PDF, in landscape when a table needs it. */
 export async function renderTablePdf(
-  {title, subtitle, sections},
+  {title, subtitle, note, figures = [], chart, sections},
   {platform, store, localizer},
 ) {
   if (exceedsPdfRowLimit({sections})) {
@@ -174,7 +209,7 @@ export async function renderTablePdf(
   );
   const [shortSide, longSide] = PAGE_SIZES[store.paperSize];
   const isLandscape = measuredSections.some(
-    section => getMinimumWidth(section) > shortSide - 2 * MARGIN,
+    section => getMinimumWidth(section.columns) > shortSide - 2 * MARGIN,
   );
   const writer = createPageWriter(
     pdf,
@@ -189,7 +224,17 @@ export async function renderTablePdf(
   pdf.setTitle(title);
   writer.writeParagraph(store.name, secondaryStyle);
   writer.writeParagraph(title, {font: fonts.boldFont, size: 20});
-  writer.writeParagraph(subtitle ?? '', secondaryStyle);
+  [subtitle, note]
+    .filter(Boolean)
+    .forEach(text => writer.writeParagraph(text, secondaryStyle));
+  if (figures.length > 0) {
+    writeFigures(writer, figures, fonts, localizer);
+  }
+  if (chart) {
+    writer.writeBlock(CHART_HEIGHT, (page, box) =>
+      drawChart(page, box, chart, {...fonts, localizer}),
+    );
+  }
   measuredSections.forEach(section => writeSection(writer, section, fonts));
 
   const createdAt = platform.clock.getTime();

@@ -1,0 +1,146 @@
+import {useLocalization} from 'localization';
+import {useState} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {Row as CellRow, Table} from 'react-native-table-component';
+import {formatCell, getTotalsRow} from 'services/documents/cells';
+import {
+  distributeWidth,
+  getMinimumWidth,
+} from 'services/documents/columnWidths';
+import {createStyles, useTheme} from 'theme';
+import {MAX_SYSTEM_FONT_SCALE} from '../Text';
+import {BodyCell, HeaderCell} from './cells';
+import {measureColumn} from './measureColumn';
+import {Pager} from './Pager';
+
+export const TABLE_PAGE_SIZE = 25;
+
+const ROW_INSET = 12;
+
+/** Returns `columns` with the `texts` of `rows` and a `width` each. */
+function useColumnLayout(columns, rows, tableWidth) {
+  const localizer = useLocalization();
+  const systemFontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_SYSTEM_FONT_SCALE,
+  );
+  const fontSize = useTheme().getTextStyle('body').fontSize * systemFontScale;
+  const measuredColumns = columns.map(column => {
+    const texts = rows.map(row => formatCell(row, column, localizer));
+    return {...column, texts, ...measureColumn(column, texts, fontSize)};
+  });
+  const widths = distributeWidth(measuredColumns, tableWidth);
+  const [first, ...others] = measuredColumns.map((column, index) => ({
+    ...column,
+    width: widths[index],
+  }));
+
+  // In a table that scrolls sideways, the main figure comes second, where it is in view.
+  return getMinimumWidth(measuredColumns) > tableWidth
+    ? [
+        first,
+        ...others.filter(column => column.isStrong),
+        ...others.filter(column => !column.isStrong),
+      ]
+    : [first, ...others];
+}
+
+function TableRow({columns, renderCell, style}) {
+  return (
+    <View role="row" style={[useStyles().row, style]}>
+      <CellRow
+        data={columns.map(renderCell)}
+        widthArr={columns.map(column => column.width)}
+      />
+    </View>
+  );
+}
+
+/**
+ * One page of a table document's section. `rows` are already in the order of
+ * `sort` (`key`, `isDescending`), and may be only the first of `rowCount`.
+ */
+export function DataTable({
+  label,
+  columns,
+  rows,
+  rowCount = rows.length,
+  totals,
+  sort,
+  pageIndex = 0,
+  onSort,
+  onPageChange,
+}) {
+  const localizer = useLocalization();
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  // While a further page loads, or after rows are gone, the last page at hand is shown.
+  const shownPageIndex = Math.min(
+    pageIndex,
+    Math.max(0, Math.ceil(rows.length / TABLE_PAGE_SIZE) - 1),
+  );
+  const pageRows = rows.slice(
+    shownPageIndex * TABLE_PAGE_SIZE,
+    (shownPageIndex + 1) * TABLE_PAGE_SIZE,
+  );
+  const totalsRow = getTotalsRow({columns, totals}, localizer);
+  const shownRows = totalsRow ? [...pageRows, totalsRow] : pageRows;
+  const shownColumns = useColumnLayout(
+    columns,
+    shownRows,
+    width - 2 * ROW_INSET,
+  );
+
+  return (
+    <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      {width > 0 && (
+        <ScrollView horizontal tabIndex={0}>
+          <View role="table" aria-label={label}>
+            <Table>
+              <TableRow
+                columns={shownColumns}
+                renderCell={column => (
+                  <HeaderCell {...{column, sort, onSort}} />
+                )}
+              />
+              {shownRows.map((row, index) => (
+                <TableRow
+                  key={row === totalsRow ? 'totals' : row.id}
+                  columns={shownColumns}
+                  renderCell={column => (
+                    <BodyCell
+                      column={column}
+                      text={column.texts[index]}
+                      isTotal={row === totalsRow}
+                    />
+                  )}
+                  style={row === totalsRow ? styles.totalsRow : styles.bodyRow}
+                />
+              ))}
+            </Table>
+          </View>
+        </ScrollView>
+      )}
+      {rowCount > TABLE_PAGE_SIZE && (
+        <Pager
+          pageIndex={shownPageIndex}
+          pageSize={TABLE_PAGE_SIZE}
+          rowCount={rowCount}
+          onChange={onPageChange}
+          style={styles.pager}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  row: {paddingHorizontal: ROW_INSET},
+  bodyRow: {borderTopWidth: 1, borderTopColor: colors.divider},
+  totalsRow: {borderTopWidth: 2, borderTopColor: colors.border},
+  pager: {
+    padding: ROW_INSET,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -1,0 +1,29 @@
+export const CELL_PADDING = 8;
+export const SORT_ICON_WIDTH = 18;
+
+/** React Native cannot measure text before it is drawn. This is a wide font's average, per unit of font size. */
+const CHARACTER_WIDTH = 0.62;
+/** Longer text wraps when the table is short of room. */
+const MAX_UNWRAPPED_LENGTH = 15;
+const MAX_PREFERRED_LENGTH = 40;
+
+function getMaxLength(texts) {
+  return Math.max(0, ...texts.map(text => text.length));
+}
+
+/** Returns the width that a column needs for its `label` and cell `texts`, and the one that it would like. */
+export function measureColumn({label, type}, texts, fontSize) {
+  const getWidth = length =>
+    Math.ceil(length * CHARACTER_WIDTH * fontSize) + 2 * CELL_PADDING;
+  const headerWidth =
+    getWidth(0.9 * getMaxLength(label.split(' '))) + SORT_ICON_WIDTH;
+  const length = Math.min(getMaxLength(texts), MAX_PREFERRED_LENGTH);
+  const canWrap = type === 'text' || type === 'time';
+  return {
+    minWidth: Math.max(
+      headerWidth,
+      getWidth(canWrap ? Math.min(length, MAX_UNWRAPPED_LENGTH) : length),
+    ),
+    preferredWidth: Math.max(headerWidth, getWidth(length)),
+  };
+}

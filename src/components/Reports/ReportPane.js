@@ -1,0 +1,100 @@
+import {SelectField} from 'common/forms';
+import {Screen, ScreenBody, ScreenHeader} from 'common/Screen';
+import {Row} from 'common/Stack';
+import {QueryState} from 'common/States';
+import {DocumentActions} from 'components/Documents/DocumentActions';
+import {useLocalization} from 'localization';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {REPORTS} from 'services/reports/definitions';
+import {useLayout, useTheme} from 'theme';
+import {ReportContent} from './ReportContent';
+import {ReportFilters} from './ReportFilters';
+import {useReport} from './useReport';
+
+export function ReportPane({
+  reportId,
+  filters,
+  onFiltersChange,
+  onSelectReport,
+}) {
+  const {t} = useLocalization();
+  const {colors} = useTheme();
+  const {isWide, isPhone} = useLayout();
+  const {query, getTableProps, resetPages, getDocument} = useReport(
+    reportId,
+    filters,
+  );
+  const actions = (
+    <DocumentActions
+      getDocument={getDocument}
+      isCompact={isPhone || (isWide && REPORTS[reportId].hasProduct)}
+      isDisabled={!query.data?.sections.length}
+    />
+  );
+
+  function changeFilters(changes) {
+    resetPages();
+    onFiltersChange(changes);
+  }
+
+  return (
+    <Screen style={isWide && styles.wideScreen}>
+      {!isWide && (
+        <ScreenHeader title={t('navigation.Reports')}>{actions}</ScreenHeader>
+      )}
+      <ScreenBody>
+        <Row isWrapping>
+          {!isWide && (
+            <SelectField
+              isLabelHidden
+              label={t('reports.report')}
+              options={Object.keys(REPORTS).map(value => ({
+                value,
+                label: t(`reports.titles.${value}`),
+              }))}
+              value={reportId}
+              onChange={onSelectReport}
+              style={isPhone && styles.fullWidth}
+            />
+          )}
+          <ReportFilters
+            reportId={reportId}
+            filters={filters}
+            productName={query.data?.productName}
+            onChange={changeFilters}
+          />
+          {isWide && <View style={styles.actions}>{actions}</View>}
+        </Row>
+        <QueryState query={query}>
+          {report => (
+            <ReportContent
+              {...{reportId, report, filters, getTableProps}}
+              onFiltersChange={changeFilters}
+            />
+          )}
+        </QueryState>
+      </ScreenBody>
+      {query.isPlaceholderData && (
+        <View style={styles.progress}>
+          <ActivityIndicator
+            size="large"
+            color={colors.accent}
+            aria-label={t('common.loading')}
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  wideScreen: {paddingTop: 20},
+  fullWidth: {width: '100%'},
+  actions: {marginLeft: 'auto'},
+  progress: {
+    position: 'absolute',
+    top: '45%',
+    alignSelf: 'center',
+    pointerEvents: 'none',
+  },
+});

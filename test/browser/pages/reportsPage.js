@@ -1,0 +1,58 @@
+import {createLocalizer} from 'localization/createLocalizer';
+import {createNavigationPage} from './navigationPage';
+
+export function createReportsPage(
+  page,
+  t = createLocalizer({language: 'en'}).t,
+) {
+  const getButton = name => page.getByRole('button', {name, exact: true});
+  const selectOption = (label, option) =>
+    page
+      .getByRole('combobox', {name: label, exact: true})
+      .selectOption({label: option});
+  const getTable = name => page.getByRole('table', {name, exact: true});
+
+  return {
+    getTable,
+    getFigure: key => page.getByTestId(`figure-${key}`),
+    getRows: tableName => getTable(tableName).getByRole('row'),
+    selectLocation: name => selectOption(t('reports.columns.location'), name),
+    selectGrouping: grouping =>
+      selectOption(t('reports.grouping'), t(`reports.groupings.${grouping}`)),
+    sortBy: label =>
+      page
+        .getByRole('columnheader')
+        .getByRole('button', {name: label})
+        .first()
+        .click(),
+    showNextPage: () => getButton(t('reports.nextPage')).first().click(),
+    openDateRange: () =>
+      page.getByRole('button', {name: t('reports.dateRange')}).click(),
+
+    async open() {
+      await createNavigationPage(page, t('navigation.more')).openSection(
+        t('navigation.Reports'),
+      );
+      await page.getByRole('button', {name: t('reports.dateRange')}).waitFor();
+    },
+
+    /** A wide window has a menu, and a narrow one a picker. */
+    async selectReport(reportId) {
+      const title = t(`reports.titles.${reportId}`);
+      const hasPicker =
+        (await page
+          .getByRole('combobox', {name: t('reports.report'), exact: true})
+          .count()) > 0;
+      await (hasPicker
+        ? selectOption(t('reports.report'), title)
+        : getButton(title).click());
+    },
+
+    async selectPreset(preset) {
+      await this.openDateRange();
+      await page
+        .getByRole('radio', {name: t(`reports.presets.${preset}`)})
+        .click();
+    },
+  };
+}
