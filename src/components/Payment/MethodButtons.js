@@ -64,6 +64,6 @@ const useStyles = createStyles(({colors}) => ({
     borderRadius: RADIUS.medium,
     backgroundColor: colors.card,
   },
-  phoneMethod: {flexBasis: 'auto', minHeight: 60, gap: 2},
+  phoneMethod: {flexBasis: 'auto', minWidth: 56, minHeight: 60, gap: 2},
   selected: {backgroundColor: colors.accentFill},
 }));

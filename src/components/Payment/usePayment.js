@@ -15,7 +15,7 @@ import {paymentCompleted} from 'store/printing/slice';
 
 /** Holds the draft tenders of `bill` (see useBill) and completes it. */
 export function usePayment(bill) {
-  const {invoiceId, balance} = bill;
+  const {invoiceId, balance, exchange} = bill;
   const {store} = useShop();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -30,7 +30,10 @@ export function usePayment(bill) {
   const draft =
     storedDraft?.isRefund === isRefund
       ? storedDraft
-      : createPaymentDraft(isRefund);
+      : createPaymentDraft({
+          isRefund,
+          method: isRefund ? exchange.refundMethod : 'cash',
+        });
   const settlement = settlePaymentDraft(draft, {
     amountDue: Math.abs(balance),
     cashIncrement: store.cashIncrement,

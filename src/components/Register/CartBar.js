@@ -11,6 +11,8 @@ import {selectItemCount, selectSale} from 'store/cart/slice';
 import {createStyles, RADIUS, useLayout} from 'theme';
 import {PayButton} from './PayButton';
 
+const PHONE_MAX_LARGE_LENGTH = 15;
+
 /** The cart in a window that has no room for its column. */
 export function CartBar() {
   const {t} = useLocalization();
@@ -35,7 +37,10 @@ export function CartBar() {
           </Text>
         </Column>
       </Touchable>
-      <PayButton style={styles.flexible} />
+      <PayButton
+        maxLargeLength={isPhone ? PHONE_MAX_LARGE_LENGTH : undefined}
+        style={styles.flexible}
+      />
     </Row>
   );
 }

@@ -7,12 +7,15 @@ import {selectSale} from 'store/cart/slice';
 import {useDiscountApproval} from './useDiscountApproval';
 import {useSaleTotals} from './useSaleTotals';
 
-export function PayButton({style}) {
+/** Above `maxLargeLength` characters, the text is set smaller to fit a narrow button. */
+export function PayButton({maxLargeLength = Infinity, style}) {
   const {t, formatMoney} = useLocalization();
   const navigation = useNavigation();
   const approveDiscounts = useDiscountApproval();
   const {lines, exchange} = useSelector(selectSale);
   const balance = useSaleTotals().total - (exchange?.credit ?? 0);
+  const title = t(balance < 0 ? 'register.payOut' : 'register.pay');
+  const amountText = formatMoney(Math.abs(balance));
 
   async function openPayment() {
     if (await approveDiscounts()) {
@@ -22,11 +25,11 @@ export function PayButton({style}) {
 
   return (
     <Button
-      isLarge
+      isLarge={(title + amountText).length <= maxLargeLength}
       variant="primary"
       testID="pay"
-      title={t(balance < 0 ? 'register.payOut' : 'register.pay')}
-      trailingText={formatMoney(Math.abs(balance))}
+      title={title}
+      trailingText={amountText}
       isDisabled={lines.length === 0}
       onPress={openPayment}
       style={style}

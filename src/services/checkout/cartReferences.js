@@ -1,4 +1,9 @@
-import {DomainError, indexById, isActiveRecord} from '@tillwell/core';
+import {
+  DomainError,
+  getDefaultRefundTenders,
+  indexById,
+  isActiveRecord,
+} from '@tillwell/core';
 import {getDevice} from 'database/repositories/device';
 import {getOrderStatus} from 'database/repositories/orderLedgers';
 import {findProductsByIds} from 'database/repositories/products';
@@ -24,6 +29,13 @@ async function mapIdUnlessRefused(id, readValue) {
     }
     throw error;
   }
+}
+
+/** `refundMethod` is how the order was paid, and so the default for paying a difference back. */
+async function priceExchange(executor, exchange) {
+  const {ledger, total} = await priceRefund({transaction: executor}, exchange);
+  const [tender] = getDefaultRefundTenders(ledger.payments, total);
+  return {credit: total, refundMethod: tender?.method ?? 'cash'};
 }
 
 /** Returns the current values of the records that a cart refers to, at `moment`. */
@@ -66,9 +78,8 @@ export async function readCartReferences(
           await requireValidPromoCode(executor, promoCodeId, moment)
         ).discount,
     ),
-    creditsByOrderId: await mapIdUnlessRefused(
-      exchange?.orderId,
-      async () => (await priceRefund({transaction: executor}, exchange)).total,
+    exchangesByOrderId: await mapIdUnlessRefused(exchange?.orderId, () =>
+      priceExchange(executor, exchange),
     ),
   };
 }

@@ -6,11 +6,11 @@ import {MAX_AMOUNT, settleTenders} from '@tillwell/core';
  * is still due". `isRefund` marks an exchange in which the shop pays out.
  */
 
-export function createPaymentDraft(isRefund = false) {
+export function createPaymentDraft({isRefund = false, method = 'cash'} = {}) {
   return {
     isRefund,
     tenders: [],
-    method: 'cash',
+    method,
     amount: null,
     isTyping: false,
   };
@@ -81,7 +81,10 @@ export function addGiftCardTender(draft, {id, code, balance}, amount) {
     balance,
     amount: amount + (previous?.amount ?? 0),
   };
-  const tenders = [...draft.tenders.filter(other => other !== previous), tender];
+  const tenders = [
+    ...draft.tenders.filter(other => other !== previous),
+    tender,
+  ];
   return setEntryAmount({...draft, tenders, method: 'cash'}, null);
 }
 

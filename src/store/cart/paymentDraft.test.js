@@ -89,7 +89,9 @@ test('a card cannot take more than is left after cash', () => {
 });
 
 test('a payout in cash cannot exceed the amount due', () => {
-  expect(settle(setEntryAmount(createPaymentDraft(true), 3000))).toMatchObject({
+  expect(
+    settle(setEntryAmount(createPaymentDraft({isRefund: true}), 3000)),
+  ).toMatchObject({
     change: 0,
     isComplete: false,
   });

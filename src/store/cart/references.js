@@ -68,11 +68,11 @@ function refreshOrderFields(sale, references) {
     sale.customer = null;
   }
 
-  const credit = references.creditsByOrderId[sale.exchange?.orderId];
-  if (credit === null) {
+  const exchange = references.exchangesByOrderId[sale.exchange?.orderId];
+  if (exchange) {
+    Object.assign(sale.exchange, exchange);
+  } else if (exchange === null) {
     sale.exchange = null;
-  } else if (credit !== undefined) {
-    sale.exchange.credit = credit;
   }
 }
 

@@ -17,6 +17,7 @@ import {
   cartRefreshRequested,
   cartSlice,
   EMPTY_SALE,
+  exchangeStarted,
   lineRestored,
   orderIdAssigned,
   paymentOpened,
@@ -26,6 +27,7 @@ import {
 
 const REFRESH_TRIGGERS = [
   cartRefreshRequested,
+  exchangeStarted,
   lineRestored,
   paymentOpened,
   saleResumed,

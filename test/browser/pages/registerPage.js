@@ -41,6 +41,14 @@ export function createRegisterPage(page) {
     expectTotal: text => expectText(page.getByTestId('total'), text),
     expectItemCount: text => expectText(page.getByTestId('item-count'), text),
 
+    /** Compares positions in one row, since the grid recycles its elements. */
+    expectTileOrder: ([leftName, rightName]) =>
+      waitForAssertion(async () =>
+        expect((await getTile(leftName).boundingBox()).x).toBeLessThan(
+          (await getTile(rightName).boundingBox()).x,
+        ),
+      ),
+
     async addProduct(name, qty = 1) {
       for (let count = 0; count < qty; count += 1) {
         await getTile(name).click();
@@ -65,6 +73,14 @@ export function createRegisterPage(page) {
         const {camera} = window.tillwell.services.platform;
         [1, 2, 3].forEach(() => camera.emitCode(frameCode));
       }, code);
+    },
+
+    async swipeLine(name) {
+      const {x, y, width, height} = await getLine(name).boundingBox();
+      await page.mouse.move(x + width - 10, y + height / 2);
+      await page.mouse.down();
+      await page.mouse.move(x + 100, y + height / 2, {steps: 12});
+      await page.mouse.up();
     },
 
     async setQuantity(name, text) {
