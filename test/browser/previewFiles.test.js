@@ -2,26 +2,31 @@ import {openDevice} from './devices';
 
 test('a file of the preview outlives a reload', async () => {
   const {page, restart} = await openDevice();
-  await page.evaluate(async () => {
-    const {files} = window.tillwell.services.platform;
-    const directory = `${files.documentDirectory}/notes`;
-    await files.makeDirectory(directory);
-    await files.writeFile(`${directory}/final`, 'replaced');
-    await files.writeFile(`${directory}/draft`, 'Grö');
-    await files.appendFile(`${directory}/draft`, 'ße');
-    await files.moveFile(`${directory}/draft`, `${directory}/final`);
-  });
+  const callFiles = (...call) =>
+    page.evaluate(
+      request =>
+        window.tillwell.services.platform.files[request.method].apply(
+          null,
+          request.args,
+        ),
+      {method: call[0], args: call.slice(1)},
+    );
+  const directory = await page.evaluate(
+    () => `${window.tillwell.services.platform.files.documentDirectory}/notes`,
+  );
+  const path = `${directory}/final`;
+  await callFiles('makeDirectory', directory);
+  await callFiles('writeFile', path, 'replaced');
+  await callFiles('writeFile', `${directory}/draft`, 'Grö');
+  await callFiles('appendFile', `${directory}/draft`, 'ße');
+  await callFiles('moveFile', `${directory}/draft`, path);
 
   await restart();
 
-  const texts = await page.evaluate(async () => {
-    const {files} = window.tillwell.services.platform;
-    const entries = await files.listDirectory(
-      `${files.documentDirectory}/notes`,
-    );
-    return Promise.all(
-      entries.map(async ({path}) => (await files.readBytes(path)).toString()),
-    );
-  });
-  expect(texts).toEqual(['Größe']);
+  expect(await callFiles('listDirectory', directory)).toEqual([
+    {name: 'final', path, size: 7},
+  ]);
+  expect(Buffer.from(await callFiles('readBytes', path)).toString()).toBe(
+    'Größe',
+  );
 });

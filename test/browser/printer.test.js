@@ -39,7 +39,7 @@ test('the owner adds a printer and prints a test page', async () => {
   const {page} = await openShop();
   const printerPage = createPrinterPage(page);
   await createNavigationPage(page).openSection('Settings');
-  await page.getByRole('button', {name: 'Receipt printer'}).click();
+  await page.getByRole('button', {name: 'Printer', exact: true}).click();
 
   await printerPage.addPrinter({host: HOST});
   await printerPage.printTestPage();

@@ -7,7 +7,7 @@ defineTour(
     const fillField = (key, text) =>
       page.getByLabel(t(key), {exact: true}).fill(text);
     async function openEmailDialog() {
-      await openSection('reports');
+      await openSection('Reports');
       await clickButton('common.email');
     }
 
@@ -16,7 +16,7 @@ defineTour(
     await capture('no-account');
     await clickButton('common.cancel');
 
-    await openSection('settings');
+    await openSection('Settings');
     await clickButton('settings.sections.mail');
     await capture('empty');
     await clickButton('mail.addAccount');

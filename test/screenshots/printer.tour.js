@@ -7,7 +7,7 @@ defineTour(
   async ({page, t, capture, signInAs, openSection, clickButton}) => {
     const printerPage = createPrinterPage(page);
     await signInAs('owner');
-    await openSection('settings');
+    await openSection('Settings');
     await clickButton('settings.sections.printer');
     await capture('empty');
 
@@ -20,7 +20,7 @@ defineTour(
     await clickButton('printers.testPrint');
     await capture('settings');
 
-    await openSection('register');
+    await openSection('Register');
     await capture('status-ready');
     await printerPage.setReachable(false);
     const actions = Array.from({length: MAX_JOB_COUNT + 2}, (item, index) =>

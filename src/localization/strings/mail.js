@@ -65,9 +65,9 @@ export default {
     sent: 'E-Mail an {address} gesendet',
     shareInstead: 'Stattdessen teilen',
     notSetUpOwner:
-      'Es ist noch kein E-Mail-Konto eingerichtet. Fügen Sie eines in den Einstellungen hinzu oder teilen Sie das Dokument mit einer anderen App.',
+      'Es ist noch kein E-Mail-Konto eingerichtet. Fügen Sie eines in den Optionen hinzu oder teilen Sie das Dokument mit einer anderen App.',
     notSetUpStaff:
-      'Es ist noch kein E-Mail-Konto eingerichtet. Der Inhaber kann eines in den Einstellungen hinzufügen. Teilen Sie das Dokument bis dahin mit einer anderen App.',
+      'Es ist noch kein E-Mail-Konto eingerichtet. Der Inhaber kann eines in den Optionen hinzufügen. Teilen Sie das Dokument bis dahin mit einer anderen App.',
     emptyTitle: 'Belege und Berichte per E-Mail',
     emptyMessage:
       'Fügen Sie das E-Mail-Konto Ihres Geschäfts hinzu. Dann sendet diese Kasse Belege, Rechnungen und Berichte von Ihrer eigenen Adresse.',
@@ -104,9 +104,9 @@ export default {
       smtpAccountMissing:
         'Auf diesem Gerät ist kein E-Mail-Konto eingerichtet.',
       smtpUnreachable:
-        'Keine sichere Verbindung zum Mailserver. Prüfen Sie die Internetverbindung sowie Server und Port in den Einstellungen.',
+        'Keine sichere Verbindung zum Mailserver. Prüfen Sie die Internetverbindung sowie Server und Port in den Optionen.',
       smtpLoginRefused:
-        'Der Mailserver hat Benutzername oder Passwort nicht angenommen. Prüfen Sie beides in den Einstellungen.',
+        'Der Mailserver hat Benutzername oder Passwort nicht angenommen. Prüfen Sie beides in den Optionen.',
       smtpRecipientRefused:
         'Der Mailserver hat diese Adresse abgelehnt. Seine Antwort: {reply}',
       smtpRefused:
