@@ -28,6 +28,26 @@ test('unknown columns are matched by hand', async () => {
   ).toMatchObject([{name: 'Coffee', price: 350}]);
 });
 
+test('an import that continues in the background reports its result', async () => {
+  const {page} = await openShop();
+  const transferPage = createTransferPage(page);
+  await page.evaluate(() => {
+    const {importing} = window.tillwell.services;
+    const {importRows} = importing;
+    const gate = new Promise(resolve => (window.releaseImport = resolve));
+    importing.importRows = request => gate.then(() => importRows(request));
+  });
+  await transferPage.openPane('import');
+  await transferPage.chooseCsv('Name\nCoffee');
+
+  await transferPage.getButton('Import 1 row').click();
+  await transferPage.getButton('Continue in background').click();
+  await page.evaluate(() => window.releaseImport());
+  await transferPage.getButton('Show').click();
+
+  await transferPage.expectCount('newRows', 1);
+});
+
 test('exported products import as unchanged', async () => {
   const {page, shop} = await openShop();
   await shop.addProduct({name: 'Käse', barcode: '0401234500017', stock: 4});

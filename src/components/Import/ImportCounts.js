@@ -47,12 +47,12 @@ export function ImportCounts({summary}) {
 const useStyles = createStyles(({colors}) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '20%',
+    flexBasis: 130,
     paddingHorizontal: 16,
     paddingVertical: 10,
     borderRadius: RADIUS.medium,
     backgroundColor: colors.background,
   },
-  phoneTile: {flexBasis: '40%', paddingHorizontal: 12, paddingVertical: 4},
+  phoneTile: {paddingHorizontal: 12, paddingVertical: 4},
   warningTile: {backgroundColor: colors.warningTint},
 }));

@@ -1,17 +1,20 @@
 import {Banner} from 'common/Badge';
 import {Tabs} from 'common/Chips';
+import {useDialogs} from 'common/dialogs/context';
 import {Dialog} from 'common/dialogs/Dialog';
 import {ProgressBar} from 'common/ProgressBar';
 import {Column} from 'common/Stack';
 import {LoadingState} from 'common/States';
+import {showToast} from 'common/toasts';
 import {useProgressMutation} from 'hooks/useProgressMutation';
 import {useServiceMutation} from 'hooks/useService';
 import {useLocalization} from 'localization';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {ColumnChooser} from './ColumnChooser';
 import {ImportCounts} from './ImportCounts';
 import {ErrorList, SampleList} from './ImportLists';
+import {ImportResultDialog} from './ImportResultDialog';
 
 const DIALOG_WIDTH = 760;
 
@@ -26,32 +29,34 @@ function usePreview(table, columns) {
   return {summary: data, error};
 }
 
-function ResultDialog({summary, ...dialogProps}) {
-  const {t} = useLocalization();
-  const hasErrors = summary.errors.length > 0;
-  return (
-    <Dialog
-      {...dialogProps}
-      hasList={hasErrors}
-      actions={[
-        {
-          title: t('common.done'),
-          variant: 'primary',
-          onPress: () => dialogProps.onClose(),
-        },
-      ]}>
-      <Column gap={12} style={hasErrors && styles.inset}>
-        <Banner
-          tone="success"
-          message={t(
-            hasErrors ? 'importing.finishedWithErrors' : 'importing.finished',
-          )}
-        />
-        <ImportCounts summary={summary} />
-      </Column>
-      {hasErrors && <ErrorList errors={summary.errors} />}
-    </Dialog>
-  );
+/** The dialog may be closed while the import runs; its outcome is then a toast. */
+function useImporting(dialogProps) {
+  const {t, formatError} = useLocalization();
+  const {openDialog} = useDialogs();
+  const isOpenRef = useRef(true);
+  useEffect(() => {
+    isOpenRef.current = true;
+    return () => {
+      isOpenRef.current = false;
+    };
+  }, []);
+
+  return useProgressMutation('importing', 'importRows', {
+    onSettled(summary, error) {
+      if (isOpenRef.current) {
+        return;
+      }
+      const action = summary && {
+        title: t('importing.showResult'),
+        onPress: () =>
+          openDialog(ImportResultDialog, {...dialogProps, summary}),
+      };
+      showToast(error ? formatError(error) : t('importing.finished'), {
+        isError: Boolean(error),
+        action,
+      });
+    },
+  });
 }
 
 function PreviewTabs({preview: {summary, error}, ...chooserProps}) {
@@ -102,16 +107,16 @@ export function ImportDialog({
   const {t, formatError, formatNumber} = useLocalization();
   const [columns, setColumns] = useState(matchedColumns);
   const preview = usePreview(table, columns);
-  const importing = useProgressMutation('importing', 'importRows');
   const dialogProps = {
     title: t(`importing.titles.${table.kind}`),
     subtitle: fileName,
     width: DIALOG_WIDTH,
     onClose,
   };
+  const importing = useImporting(dialogProps);
 
   if (importing.data) {
-    return <ResultDialog summary={importing.data} {...dialogProps} />;
+    return <ImportResultDialog summary={importing.data} {...dialogProps} />;
   }
 
   const {summary} = preview;
@@ -121,7 +126,6 @@ export function ImportDialog({
     <Dialog
       {...dialogProps}
       hasList
-      onClose={importing.isPending ? () => {} : onClose}
       notice={
         importing.isPending ? (
           <ProgressBar
@@ -133,8 +137,12 @@ export function ImportDialog({
         )
       }
       actions={[
-        !importing.isPending && {
-          title: t('common.cancel'),
+        {
+          title: t(
+            importing.isPending
+              ? 'importing.continueInBackground'
+              : 'common.cancel',
+          ),
           onPress: () => onClose(),
         },
         {
@@ -148,9 +156,11 @@ export function ImportDialog({
           onPress: () => importing.run({table, columns}),
         },
       ]}>
-      <Column style={styles.inset}>
-        <ImportCounts summary={summary} />
-      </Column>
+      {!preview.error && (
+        <Column style={styles.inset}>
+          <ImportCounts summary={summary} />
+        </Column>
+      )}
       <PreviewTabs
         {...{preview, table, matchedColumns, columns}}
         onChange={setColumns}

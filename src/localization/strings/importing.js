@@ -45,6 +45,8 @@ export default {
     importRows: {one: 'Import {value} row', other: 'Import {value} rows'},
     nothingToImport: 'Nothing to import',
     importing: 'Importing. Keep the app open.',
+    continueInBackground: 'Continue in background',
+    showResult: 'Show',
     finished: 'The import is complete.',
     finishedWithErrors:
       'The import is complete. Correct the skipped rows and import the file again: nothing is added twice.',
@@ -151,9 +153,9 @@ export default {
     unchangedRows: 'Unverändert',
     skippedRows: 'Übersprungen',
     tabsLabel: 'Teile der Vorschau',
-    sampleTab: 'Erste Zeilen',
+    sampleTab: 'Vorschau',
     columnsTab: 'Spalten',
-    errorsTab: 'Übersprungen',
+    errorsTab: 'Fehler',
     columnsHint:
       'Wählen Sie für jedes Feld die Spalte Ihrer Datei. Was nicht importiert wird, bleibt unverändert.',
     noColumn: 'Nicht importieren',
@@ -170,6 +172,8 @@ export default {
     },
     nothingToImport: 'Nichts zu importieren',
     importing: 'Import läuft. Lassen Sie die App geöffnet.',
+    continueInBackground: 'Im Hintergrund fortsetzen',
+    showResult: 'Anzeigen',
     finished: 'Der Import ist abgeschlossen.',
     finishedWithErrors:
       'Der Import ist abgeschlossen. Korrigieren Sie die übersprungenen Zeilen und importieren Sie die Datei erneut: Nichts wird doppelt angelegt.',
