@@ -28,6 +28,11 @@ const useStyles = createStyles(({colors}) => ({
   row: {flexDirection: 'row'},
   content: {flex: 1},
   panel: {gap: 12, borderColor: colors.divider, backgroundColor: colors.card},
-  sidePanel: {width: PANEL_WIDTH, maxWidth: '50%', justifyContent: 'flex-end', borderLeftWidth: 1},
+  sidePanel: {
+    width: PANEL_WIDTH,
+    maxWidth: '50%',
+    justifyContent: 'flex-end',
+    borderLeftWidth: 1,
+  },
   bottomPanel: {borderTopWidth: 1},
 }));

@@ -1,20 +1,12 @@
 import {DEFAULT_PRINTER} from 'services/printing/schemas';
 import {openShop} from '../browser/devices';
-import {createNavigationPage} from '../browser/pages/navigationPage';
 import {createPaymentPage} from '../browser/pages/paymentPage';
 import {createReceiptPage} from '../browser/pages/receiptPage';
 import {createRegisterPage} from '../browser/pages/registerPage';
+import {createSettingsPage} from '../browser/pages/settingsPage';
 import {waitForPlatformRecord} from '../browser/platformRecords';
 
 const GERMAN_LABELS = ['Beleg 0001', 'Zwischensumme', 'MwSt.', 'Summe', 'Bar'];
-
-async function setReceiptLanguage(page, name) {
-  await createNavigationPage(page).openSection('Settings');
-  await page.getByRole('button', {name: 'Receipts and invoices'}).click();
-  await page.getByRole('radio', {name}).click();
-  await page.getByRole('button', {name: 'Save', exact: true}).click();
-  await page.getByText('Saved', {exact: true}).waitFor();
-}
 
 test('10. Set the receipt language to German and print a receipt. The labels appear in German.', async () => {
   const {page, shop, services} = await openShop({setupValues: {taxRate: 19}});
@@ -23,11 +15,14 @@ test('10. Set the receipt language to German and print a receipt. The labels app
     actorId: shop.ownerId,
     values: {...DEFAULT_PRINTER, host: '127.0.0.1'},
   });
+  const settings = createSettingsPage(page);
   const register = createRegisterPage(page);
   const receipt = createReceiptPage(page);
 
-  await setReceiptLanguage(page, 'Deutsch');
-  await createNavigationPage(page).openSection('Register');
+  await settings.openPane('Receipts and invoices');
+  await page.getByRole('radio', {name: 'Deutsch'}).click();
+  await settings.savePane();
+  await settings.openSection('Register');
   await register.addProduct('Tea');
   await register.pay();
   await createPaymentPage(page).complete();

@@ -1,5 +1,6 @@
 import {payCard} from '../shopFixture';
 import {openShop, VIEWPORTS} from './devices';
+import {createNavigationPage} from './pages/navigationPage';
 import {createOrdersPage} from './pages/ordersPage';
 import {createPaymentPage} from './pages/paymentPage';
 import {createReceiptPage} from './pages/receiptPage';
@@ -103,10 +104,16 @@ describe('Delete', () => {
 describe('Refund', () => {
   async function startCardRefund() {
     const view = await openTeaShop();
-    const orderId = await view.shop.sell(view.items, {tenders: [payCard(1500)]});
+    const orderId = await view.shop.sell(view.items, {
+      tenders: [payCard(1500)],
+    });
     await view.openFirstOrder();
     await view.orders.startRefund();
-    return {...view, getRefunds: async () => (await view.getOrder(orderId)).refunds};
+    return {
+      ...view,
+      orderId,
+      getRefunds: async () => (await view.getOrder(orderId)).refunds,
+    };
   }
 
   test('pays back the original method and keeps damaged units out of stock', async () => {
@@ -150,6 +157,33 @@ describe('Refund', () => {
     await refund.typeQuantity('Tea', '4');
 
     await expectText(orders.dialog, 'Only 3 of this item');
+  });
+
+  test('shows a failed save and keeps the choices', async () => {
+    const {page, shop, orderId, refund} = await startCardRefund();
+    await refund.addUnit('Tea');
+    await shop.trashOrder(orderId);
+
+    await refund.submit();
+
+    await expectText(page.getByRole('alert'), 'Only a paid order');
+    await expectText(refund.submitButton, '$5.00');
+  });
+
+  test('pays back to a gift card that did not pay the order', async () => {
+    const {page, shop, orders, refund, receipt} = await startCardRefund();
+    await shop.issueGiftCard('GIFT-7Q2M', 100);
+    await refund.addUnit('Tea');
+
+    await orders.getButton('Change or split').click();
+    await orders.getButton('Add a gift card').click();
+    await createRegisterPage(page).scanWithCamera('gift-7q2m');
+    await orders.getButton('Full amount: Gift card ***7Q2M').click();
+    await orders.getButton('Apply').click();
+    await refund.submit();
+
+    await receipt.expectLine('Gift card ***7Q2M');
+    expect(await shop.getGiftCardBalance('GIFT-7Q2M')).toBe(600);
   });
 
   test('acts once on a double tap', async () => {
@@ -196,4 +230,18 @@ test('an invoice is paid from its order and then moves stock', async () => {
 
   await receipt.expectLine('Receipt 0001');
   expect(await shop.getStock(tea)).toBe(7);
+});
+
+test('a customer leads to their own orders', async () => {
+  const {page, shop, items, orders} = await openTeaShop();
+  const {id: customerId} = await shop.addRecord('customers', {name: 'Ada'});
+  await shop.sell(items, {customerId});
+  await shop.sell(items);
+  await createNavigationPage(page).openSection('Customers');
+  await page.getByRole('button', {name: 'Ada'}).click();
+
+  await orders.openOrder('0001');
+
+  await expectVisible(orders.getOrderRow('0001'));
+  await expectHidden(orders.getOrderRow('0002'));
 });

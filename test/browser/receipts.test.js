@@ -1,21 +1,17 @@
 import {openShop} from './devices';
+import {TEST_MAIL_ACCOUNT} from './pages/mailPage';
 import {createOrdersPage} from './pages/ordersPage';
 import {createReceiptPage} from './pages/receiptPage';
 import {waitForPlatformRecord} from './platformRecords';
 import {expectText} from './waitFor';
 
-const MAIL_ACCOUNT = {
-  fromAddress: 'shop@example.com',
-  host: '127.0.0.1',
-  port: 465,
-  username: 'shop',
-  password: 'secret',
-};
-
 /** Opens order 0001 of a customer with an email address. `method` is the fixture's `sell` or `saveInvoice`. */
 async function openCustomerOrder(method) {
   const {page, shop, services} = await openShop();
-  await services.mail.saveAccount({actorId: shop.ownerId, values: MAIL_ACCOUNT});
+  await services.mail.saveAccount({
+    actorId: shop.ownerId,
+    values: TEST_MAIL_ACCOUNT,
+  });
   const {id: customerId} = await shop.addRecord('customers', {
     name: 'Ada',
     email: 'ada@example.com',

@@ -8,7 +8,8 @@ import {
 } from '../shopFixture';
 import {defineTour} from './defineTour';
 
-const LONG_NAME = 'Hand-roasted single origin Ethiopian Yirgacheffe beans 250 g';
+const LONG_NAME =
+  'Hand-roasted single origin Ethiopian Yirgacheffe beans 250 g';
 
 /** Adds orders of each kind to the demo shop; returns their printed numbers. */
 async function arrangeOrders(services, actorId) {

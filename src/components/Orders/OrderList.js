@@ -10,6 +10,7 @@ import {EmptyState} from 'common/States';
 import {Text} from 'common/Text';
 import {showToast} from 'common/toasts';
 import {ScanDialog} from 'components/Scanner/ScanDialog';
+import {useDebouncedValue} from 'hooks/useDebouncedValue';
 import {usePagedServiceQuery} from 'hooks/useService';
 import {useServices} from 'hooks/useServices';
 import {useToday} from 'hooks/useShop';
@@ -23,6 +24,9 @@ import {StyleSheet} from 'react-native';
 import {useLayout} from 'theme';
 import {NO_FILTERS, OrderFilters} from './OrderFilters';
 import {OrderRow} from './OrderRow';
+
+/** A search may pass over every order, so a scanner's burst of keys must not queue one each. */
+const SEARCH_DELAY_MS = 150;
 
 function DayHeading({date}) {
   const {t, formatDate} = useLocalization();
@@ -94,7 +98,8 @@ export function OrderList({customerId, selectedId, onSelect}) {
   const {t} = useLocalization();
   const {goBack} = useNavigation();
   const {gutter, isPhone} = useLayout();
-  const [search, setSearch] = useState('');
+  const [typedSearch, setTypedSearch] = useState('');
+  const search = useDebouncedValue(typedSearch, SEARCH_DELAY_MS);
   const [filters, setFilters] = useState(NO_FILTERS);
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
   const query = usePagedServiceQuery(
@@ -106,7 +111,7 @@ export function OrderList({customerId, selectedId, onSelect}) {
   const hasFilters = Object.values(filters).some(Boolean);
 
   function clearFilters() {
-    setSearch('');
+    setTypedSearch('');
     setFilters(NO_FILTERS);
   }
 
@@ -148,8 +153,8 @@ export function OrderList({customerId, selectedId, onSelect}) {
       <Column gap={8} style={[styles.toolbar, {paddingHorizontal: gutter}]}>
         <SearchField
           label={t('orders.search')}
-          value={search}
-          onChange={setSearch}
+          value={typedSearch}
+          onChange={setTypedSearch}
         />
         {(!isPhone || areFiltersOpen) && (
           <OrderFilters filters={filters} onChange={setFilters} />

@@ -6,7 +6,10 @@ import {OrderStatusBadge} from './OrderStatusBadge';
 
 function describeItems({t, formatNumber}, {firstItemName, lineCount}) {
   return lineCount > 1
-    ? t('orders.itemAndMore', {name: firstItemName, count: formatNumber(lineCount - 1)})
+    ? t('orders.itemAndMore', {
+        name: firstItemName,
+        count: formatNumber(lineCount - 1),
+      })
     : firstItemName;
 }
 

@@ -1,9 +1,9 @@
-import {useMutation} from '@tanstack/react-query';
 import {Button} from 'common/Button';
 import {useDialogs} from 'common/dialogs/context';
 import {Row} from 'common/Stack';
 import {showToast} from 'common/toasts';
 import {EmailDialog} from 'components/Mail/EmailDialog';
+import {useExclusiveCallback} from 'hooks/useExclusiveCallback';
 import {usePlatform} from 'hooks/useServices';
 import {useLocalization} from 'localization';
 import Mail from 'lucide-react-native/icons/mail';
@@ -19,11 +19,13 @@ export function FileActions({createFile, email, onPrint}) {
   const {t} = useLocalization();
   const {share} = usePlatform();
   const {openDialog} = useDialogs();
-  const sharing = useMutation({
-    mutationFn: async () => share.shareFile(await createFile()),
-    onError: () => showToast(t('receipt.shareFailed'), {isError: true}),
+  const [shareFile, isSharing] = useExclusiveCallback(async () => {
+    try {
+      await share.shareFile(await createFile());
+    } catch {
+      showToast(t('receipt.shareFailed'), {isError: true});
+    }
   });
-  const shareFile = () => sharing.mutate();
   const buttons = [
     {
       title: t('common.print'),
@@ -39,7 +41,7 @@ export function FileActions({createFile, email, onPrint}) {
     {
       title: t('common.share'),
       icon: Share2,
-      isLoading: sharing.isPending,
+      isLoading: isSharing,
       onPress: shareFile,
     },
   ];
@@ -49,7 +51,7 @@ export function FileActions({createFile, email, onPrint}) {
       {buttons.map(button => (
         <Button
           key={button.title}
-          isDisabled={sharing.isPending}
+          isDisabled={isSharing}
           style={styles.button}
           {...button}
         />

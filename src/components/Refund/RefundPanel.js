@@ -6,6 +6,7 @@ import {FormError} from 'common/forms';
 import {Column, Row} from 'common/Stack';
 import {Text} from 'common/Text';
 import {AmountRows} from 'components/Orders/OrderItemsCard';
+import {useIsKeyboardVisible} from 'hooks/useIsKeyboardVisible';
 import {useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -97,14 +98,18 @@ function RefundTenders({draft: {total, tenders, payments, chooseTenders}}) {
 
 export function RefundPanel({draft, form, isExchange, isSaving}) {
   const {t, formatMoney} = useLocalization();
-  const {isWide} = useLayout();
+  const {isPhone, isWide} = useLayout();
+  // A phone has no room for the reason, the keyboard and the tenders at once.
+  const areTendersHidden = useIsKeyboardVisible() && isPhone;
   return (
     <>
       {isWide && <ReturnedItems draft={draft} />}
       {isExchange && (
         <Text color="textSecondary">{t('orders.refundForm.exchangeHint')}</Text>
       )}
-      {!isExchange && draft.total > 0 && <RefundTenders draft={draft} />}
+      {!isExchange && !areTendersHidden && draft.total > 0 && (
+        <RefundTenders draft={draft} />
+      )}
       <FormError form={form} />
       <Button
         isLarge

@@ -39,7 +39,13 @@ export function createOrdersService({database, authorize}) {
 
     async getCustomerSummary({actorId, customerId}) {
       await authorize(actorId, 'sell');
-      return {...(await getCustomerOrderTotals(database, customerId)), latestOrders: await searchOrders(database, {customerId, limit: LATEST_ORDER_COUNT})};
+      return {
+        ...(await getCustomerOrderTotals(database, customerId)),
+        latestOrders: await searchOrders(database, {
+          customerId,
+          limit: LATEST_ORDER_COUNT,
+        }),
+      };
     },
   };
 }

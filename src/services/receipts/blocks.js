@@ -98,7 +98,10 @@ export function createTotalBlocks(localizer, order, {label, isLarge}) {
 /** Returned lines show what was paid for them, after discounts and with tax. */
 export function createRefundLineBlocks(localizer, refund) {
   return refund.lines.map(line =>
-    createRow(getRefundLineLabel(localizer, line), localizer.formatMoney(-line.total)),
+    createRow(
+      getRefundLineLabel(localizer, line),
+      localizer.formatMoney(-line.total),
+    ),
   );
 }
 
