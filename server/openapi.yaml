@@ -1107,6 +1107,21 @@ components:
               - id
               - status
             additionalProperties: false
+        storedRange:
+          type: object
+          properties:
+            since:
+              type: integer
+              minimum: 0
+              maximum: 9007199254740991
+            cursor:
+              type: integer
+              minimum: 0
+              maximum: 9007199254740991
+          required:
+            - since
+            - cursor
+          additionalProperties: false
         records:
           type: object
           properties:

@@ -49,9 +49,11 @@ function numberMutations(mutations, {lastSequence, lastSyncedAt}, options) {
 }
 
 export function collectEntries(mutations, table) {
-  return mutations.flatMap(
-    ({rows, sequence}) => rows[table]?.map(row => ({row, sequence})) ?? [],
-  );
+  const entries = [];
+  for (const {rows, sequence} of mutations) {
+    rows[table]?.forEach(row => entries.push({row, sequence}));
+  }
+  return entries;
 }
 
 function insertLedgerRows(transaction, table, entries) {

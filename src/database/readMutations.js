@@ -69,6 +69,13 @@ export async function readPullPage(executor, {since, limit}) {
   };
 }
 
+export async function getLastSyncedAt(executor) {
+  const {syncedAt} = await executor.queryOne(
+    'SELECT COALESCE(MAX(syncedAt), 0) AS syncedAt FROM mutations',
+  );
+  return syncedAt;
+}
+
 const MISSING_ON_HOST = `FROM mutations WHERE syncedAt IS NULL
   AND sequence NOT IN (SELECT sequence FROM syncQueue)`;
 

@@ -1,5 +1,6 @@
 import {DAY_MS, DomainError} from '@tillwell/core';
 import {createHash} from 'node:crypto';
+import {setImmediate as waitForNextTurn} from 'node:timers/promises';
 import {
   createSyncedShop,
   openRegister,
@@ -145,8 +146,10 @@ function setWrongClock({random}, {platform: {clock}}) {
   clock.advance(random.pick([-40, -1, 1, 40]) * DAY_MS);
 }
 
-function logInAtRandom({logIn, random}, device) {
-  return logIn(device, random.pick(['owner', 'manager']));
+async function logInAtRandom({logIn, random}, device) {
+  await logIn(device, random.pick(['owner', 'manager']));
+  // An offline login goes on in the background, and must not outlive a simulated restart.
+  await waitForNextTurn();
 }
 
 /** Takes a backup, or restores the one taken. What only the host knew is lost with it. */

@@ -121,6 +121,10 @@ export const pushReplySchema = epochReplySchema.extend({
       message: z.string().optional(),
     }),
   ),
+  // A pull from `since` up to `cursor` would return only the mutations just stored.
+  storedRange: z
+    .object({since: z.int().min(0), cursor: z.int().min(0)})
+    .optional(),
   // The stored version of each pushed record that differs from it.
   records: z.object(
     Object.fromEntries(

@@ -32,3 +32,13 @@ export function takePage(headers) {
 export function getFirstSyncedAt({lastSyncedAt, now}) {
   return Math.max(now, lastSyncedAt + 1);
 }
+
+/**
+ * Returns a push reply's `storedRange`, which spares the device pulling its own batch.
+ * `since` is the `syncedAt` that precedes `firstSyncedAt` in the log, or 0.
+ */
+export function getStoredRange({acceptedCount}, {since, firstSyncedAt}) {
+  return acceptedCount > 0
+    ? {since, cursor: firstSyncedAt + acceptedCount - 1}
+    : undefined;
+}

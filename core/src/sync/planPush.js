@@ -200,6 +200,7 @@ function planBatchCorrections(state, context) {
 /**
  * Decides a pushed `batch` against `state` (`storeId` and what getPushLookups names). Returns
  * - `mutations` to store in this order, corrections last; a record appears in at most one
+ * - `acceptedCount`, the number of `mutations` before the corrections
  * - `rejections` to upsert; the host also deletes earlier rejections of `mutations`
  * - `results` and `records`, for the reply
  */
@@ -229,6 +230,7 @@ export function planPush({batch, state, access, isRecovery, now, createId}) {
   removeSupersededRecords(context);
   return {
     mutations: [...context.mutations, ...planBatchCorrections(state, context)],
+    acceptedCount: context.mutations.length,
     rejections: collectRejections(batch, results, context),
     results,
     records: collectDifferingRecords(batch, context.records),

@@ -30,6 +30,14 @@ export async function adoptEpoch(transaction, epoch) {
   await updateClientState(transaction, {epoch, cursor: 0});
 }
 
+/** Moves the cursor over a range of this device's own mutations, if it stands at its start. */
+export function skipOwnMutations(transaction, {epoch, since, cursor}) {
+  return transaction.query(
+    'UPDATE clientState SET cursor = ? WHERE epoch = ? AND cursor = ?',
+    [cursor, epoch, since],
+  );
+}
+
 export function confirmMutations(transaction, mutationIds, now) {
   return queryByValues(
     transaction,

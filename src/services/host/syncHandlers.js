@@ -1,6 +1,11 @@
-import {getPushLookups, parsePushBatch, planPush} from '@tillwell/core';
+import {
+  getPushLookups,
+  getStoredRange,
+  parsePushBatch,
+  planPush,
+} from '@tillwell/core';
 import {applyMutations} from 'database/applyMutations';
-import {readPullPage} from 'database/readMutations';
+import {getLastSyncedAt, readPullPage} from 'database/readMutations';
 import {getHost} from 'database/repositories/hostState';
 import {loadPushState} from 'database/repositories/pushState';
 import {
@@ -15,19 +20,28 @@ export function createSyncHandlers({database, platform, createId}, services) {
     const {epoch, storeId} = await getHost(transaction);
     const state = await loadPushState(transaction, getPushLookups(push.batch));
     const now = platform.clock.getTime();
-    const {mutations, rejections, results, records} = planPush({
+    const plan = planPush({
       ...push,
       state: {...state, storeId},
       now,
       createId,
     });
-    await applyMutations(transaction, mutations, {origin: 'remote', now});
+    const {mutations, rejections, results, records} = plan;
+    const since = await getLastSyncedAt(transaction);
+    const [first] = await applyMutations(transaction, mutations, {
+      origin: 'remote',
+      now,
+    });
     await deleteRejections(
       transaction,
       mutations.map(mutation => mutation.id),
     );
     await saveRejections(transaction, rejections);
-    return {epoch, results, records};
+    const storedRange = getStoredRange(plan, {
+      since,
+      firstSyncedAt: first?.syncedAt,
+    });
+    return {epoch, results, storedRange, records};
   }
 
   return {

@@ -11,6 +11,8 @@ import {getHost, updateHost} from 'database/repositories/hostState';
 import {listRecords} from 'database/repositories/records';
 import {createBatchSize} from './batchSize';
 
+const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve));
+
 async function storeMutations(transaction, mutations, now) {
   const storedMutations = await applyMutations(transaction, mutations, {
     origin: 'remote',
@@ -67,28 +69,45 @@ export function createPull({database, platform}, {callAsDevice}) {
     );
   }
 
+  async function storeNews(page, state) {
+    if (await hasNews(page, state)) {
+      const now = platform.clock.getTime();
+      await database.write(transaction =>
+        storePage(transaction, {page, state, now}),
+      );
+    }
+  }
+
+  /** Fetches the next page while `page` is stored. Neither outlives the call. */
+  async function storeAndFetchNext(page, state) {
+    const [fetched, stored] = await Promise.allSettled([
+      fetchPage(page.cursor),
+      // The request leaves the JavaScript thread before the work that would hold it back.
+      yieldToEventLoop().then(() => storeNews(page, state)),
+    ]);
+    const failure = [stored, fetched].find(({status}) => status === 'rejected');
+    if (failure) {
+      throw failure.reason;
+    }
+    return fetched.value;
+  }
+
   return async function pullMutations(reportProgress) {
     let doneCount = 0;
+    let page = await fetchPage((await getClientState(database)).cursor);
     for (;;) {
       const state = await getClientState(database);
-      const page = await fetchPage(state.cursor);
-      if (page.epoch !== state.epoch) {
-        await database.write(transaction =>
-          adoptEpoch(transaction, page.epoch),
-        );
-        continue;
+      const {epoch, mutations, remainingCount} = page;
+      if (epoch !== state.epoch) {
+        await database.write(transaction => adoptEpoch(transaction, epoch));
+        page = await fetchPage(0);
+      } else if (remainingCount > 0) {
+        doneCount += mutations.length;
+        reportProgress({doneCount, totalCount: doneCount + remainingCount});
+        page = await storeAndFetchNext(page, state);
+      } else {
+        return storeNews(page, state);
       }
-      if (await hasNews(page, state)) {
-        const now = platform.clock.getTime();
-        await database.write(transaction =>
-          storePage(transaction, {page, state, now}),
-        );
-      }
-      if (page.remainingCount === 0) {
-        return;
-      }
-      doneCount += page.mutations.length;
-      reportProgress({doneCount, totalCount: doneCount + page.remainingCount});
     }
   };
 }

@@ -1,6 +1,7 @@
 import {createRejection, groupBy, parsePushBatch} from '@tillwell/core';
 import {
   confirmMutations,
+  skipOwnMutations,
   storeRecordsOfKnownMutations,
 } from 'database/repositories/clientState';
 import {
@@ -52,7 +53,7 @@ function assignRecords(jsonTexts, records) {
 
 /** Stores the host's answer to the mutations in `jsonTexts`. */
 export async function storePushReply(transaction, push) {
-  const {jsonTexts, results, records, now} = push;
+  const {jsonTexts, epoch, results, storedRange, records, now} = push;
   const getIds = items => items.map(item => item.id);
   const answeredIds = getIds(results.filter(({status}) => status !== 403));
   await dequeueMutations(transaction, answeredIds);
@@ -68,4 +69,7 @@ export async function storePushReply(transaction, push) {
     transaction,
     assignRecords(jsonTexts, records),
   );
+  if (storedRange) {
+    await skipOwnMutations(transaction, {epoch, ...storedRange});
+  }
 }

@@ -101,6 +101,21 @@ test('pushing a sale and pulling it back reloads no screen', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
+test('a client does not pull back what it has just pushed', async () => {
+  await client.sell([{product}]);
+  const pulledMutations = [];
+  shop.network.intercept = async (request, deliver) => {
+    const reply = await deliver();
+    pulledMutations.push(...(JSON.parse(reply.data).mutations ?? []));
+    return reply;
+  };
+
+  await synchronizeAll(client);
+
+  expect(host.selectRows('orders')).toHaveLength(1);
+  expect(pulledMutations).toEqual([]);
+});
+
 test('a timeout halves the batch', async () => {
   for (let count = 0; count < 8; count++) {
     await client.sell([{product}]);
