@@ -6,6 +6,7 @@ import {FormDialog, FormField, MoneyField, useSchemaForm} from 'common/forms';
 import {showToast} from 'common/toasts';
 import {ScanDialog} from 'components/Scanner/ScanDialog';
 import {useServices} from 'hooks/useServices';
+import {useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import Gift from 'lucide-react-native/icons/gift';
 import {useFieldArray, useWatch} from 'react-hook-form';
@@ -51,6 +52,7 @@ export function RefundTendersDialog({total, tenders, payments, onClose}) {
   const localizer = useLocalization();
   const {t, formatError, formatMoney} = localizer;
   const {giftCards} = useServices();
+  const {user} = useShop();
   const {openDialog} = useDialogs();
   const form = useSchemaForm({
     schema: splitSchema,
@@ -85,7 +87,8 @@ export function RefundTendersDialog({total, tenders, payments, onClose}) {
     const code = await openDialog(ScanDialog, {
       title: t('orders.refundForm.addGiftCard'),
     });
-    const giftCard = code && (await giftCards.findGiftCardByCode({code}));
+    const giftCard =
+      code && (await giftCards.findGiftCardByCode({actorId: user.id, code}));
     if (
       giftCard &&
       fields.every(({giftCardId}) => giftCardId !== giftCard.id)
