@@ -1,13 +1,9 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useTheme} from 'theme';
 
 /** Draws a Lucide `icon`. `color` is a theme name or a value from the theme's swatches. */
-export function Icon({
-  icon: Glyph,
-  size = 20,
-  color = 'text',
-  strokeWidth = 1.9,
-}) {
+function IconView({icon: Glyph, size = 20, color = 'text', strokeWidth = 1.9}) {
   const {colors} = useTheme();
   return (
     <View aria-hidden>
@@ -19,3 +15,5 @@ export function Icon({
     </View>
   );
 }
+
+export const Icon = memo(IconView);

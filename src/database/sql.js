@@ -20,7 +20,8 @@ export async function insertValues(
   for (const chunk of splitIntoChunks(valueLists, chunkSize)) {
     await executor.query(
       prefix + Array(chunk.length).fill(rowPlaceholders).join(', '),
-      chunk.flat(),
+      // Several times faster than `flat()`.
+      [].concat(...chunk),
     );
   }
 }
