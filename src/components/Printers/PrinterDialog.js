@@ -39,13 +39,13 @@ export function PrinterDialog({printer, onClose}) {
       form={form}
       width={600}
       title={t('printers.title')}
-      subtitle={t('printers.addressHint')}
       onClose={onClose}>
       <FieldRow>
         <FormField
           form={form}
           name="host"
           label={t('printers.host')}
+          hint={t('printers.addressHint')}
           placeholder="192.168.1.50"
           inputMode="url"
           autoCapitalize="none"

@@ -15,7 +15,12 @@ const CODE_PAGES = [
   'windows1254',
   'windows1257',
 ];
-const WESTERN_TEXT_PATTERN = /^[\n -~\xa1-\xff€‘’‚“”„–—…•]*$/;
+/** Text that one code page holds entirely. */
+const PATTERNS_BY_CODE_PAGE = {
+  windows1252: /^[\n -~€‘’‚“”„–—…•\xa1-\xff]*$/,
+  windows1251: /^[\n -~€‘’‚“”„–—…•«»№А-яЁёЄєІіЇї]*$/,
+  windows1253: /^[\n -~€‘’‚“”„–—…•«»ΆΈ-ΊΌΎ-ΡΣ-ώ]*$/,
+};
 /** The cutter sits a few lines above the print head. */
 const FEED_LINES_BEFORE_CUT = 5;
 /** The encoder's width 1 is two dots per module, at which a receipt code fits 58 mm. */
@@ -44,10 +49,13 @@ function createEncoder(paper) {
   }).initialize();
 }
 
-/** The 'auto' mode clones a code page for each character, so only other scripts use it. */
+/** The 'auto' mode clones a code page for each character, which is 25 times slower. */
 function chooseCodePage({text, left, right}) {
   const printableText = toPrintableText([text, left, right].join(''));
-  return WESTERN_TEXT_PATTERN.test(printableText) ? CODE_PAGES[0] : 'auto';
+  return (
+    CODE_PAGES.find(name => PATTERNS_BY_CODE_PAGE[name]?.test(printableText)) ??
+    'auto'
+  );
 }
 
 /** Control characters other than the line break become spaces, as do Intl's narrow spaces. */

@@ -55,10 +55,12 @@ test('umlauts, the section sign and the euro sign print in Windows-1252', () => 
   );
 });
 
-test('a row switches to the code page of another script', () => {
-  expect(encodeAsLatin1([createRow('Чай', '1,50 €')])).toContain(
-    '\x1bt\x2e\xd7\xe0\xe9',
-  );
+test.each([
+  ['Чай', '\x1bt\x2e\xd7\xe0\xe9'],
+  ['Τσάι', '\x1bt\x2f\xd4\xf3\xdc\xe9'],
+  ['Łosoś', '\x1bt\x2d\xa3oso\x9c'],
+])('%s prints in the code page of its script', (name, expectedBytes) => {
+  expect(encodeAsLatin1([createRow(name, '1,50 €')])).toContain(expectedBytes);
 });
 
 test('a row of Western text uses Windows-1252', () => {

@@ -1,4 +1,5 @@
 import {DomainError, parseOrThrow} from '@tillwell/core';
+import {createTaskQueue} from '../createTaskQueue';
 import {encodeBlocks, encodeDrawerPulse} from './escPos';
 import {printerSchema} from './schemas';
 import {sendBytes} from './sendBytes';
@@ -8,18 +9,16 @@ const QUEUE_KEY = 'printQueue';
 
 export function createPrintingService({platform, preferences, authorize}) {
   // A printer accepts one connection at a time.
-  let previousTransfer = Promise.resolve();
+  const enqueue = createTaskQueue();
 
-  function sendToPrinter(printer, bytes) {
-    const transfer = previousTransfer.then(() =>
-      sendBytes(platform.sockets, printer, bytes),
-    );
-    previousTransfer = transfer.catch(() => {});
-    return transfer.catch(error => {
+  async function sendToPrinter(printer, bytes) {
+    try {
+      await enqueue(() => sendBytes(platform.sockets, printer, bytes));
+    } catch (error) {
       throw new DomainError('printerUnreachable', error.message, {
         host: printer.host,
       });
-    });
+    }
   }
 
   return {
