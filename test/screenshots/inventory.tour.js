@@ -35,7 +35,7 @@ defineTour('inventory', async tour => {
   await steps.search('zzz');
   await capture('no-results');
 
-  await steps.clickAction('inventory.newTitle');
+  await steps.clickAction('inventory.newLabel');
   await steps.clickDialogAction('common.save');
   await capture('form-errors');
   await steps.dialog.getByRole('combobox').last().scrollIntoViewIfNeeded();

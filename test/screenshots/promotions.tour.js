@@ -25,7 +25,7 @@ defineTour('promotions', async tour => {
 
   await openTab('promoCodes');
   await capture('codes');
-  await steps.clickAction('promotions.promoCodes.newTitle');
+  await steps.clickAction('promotions.promoCodes.newLabel');
   await steps.clickDialogAction('common.save');
   await steps.captureDialog('code-form');
   await steps.openRow('WELCOME10');
@@ -34,7 +34,7 @@ defineTour('promotions', async tour => {
 
   await openTab('giftCards');
   await capture('gift-cards');
-  await steps.clickAction('promotions.giftCards.newTitle');
+  await steps.clickAction('promotions.giftCards.newLabel');
   await steps.captureDialog('issue');
   await steps.openRow('GIFT-1001');
   await capture('gift-card');

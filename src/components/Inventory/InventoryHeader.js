@@ -23,6 +23,7 @@ function ToolStrip({style, contentStyle}) {
   const {t} = useLocalization();
   const navigation = useNavigation();
   const {openDialog} = useDialogs();
+  const {isWide} = useLayout();
   const canManageSuppliers = usePermission('manageSuppliers');
   const createLink = (title, icon, route) => ({
     title,
@@ -49,7 +50,12 @@ function ToolStrip({style, contentStyle}) {
       contentContainerStyle={contentStyle}>
       <Row>
         {tools.filter(Boolean).map(tool => (
-          <Button key={tool.title} variant="subtle" {...tool} />
+          <Button
+            key={tool.title}
+            variant="subtle"
+            {...tool}
+            icon={isWide ? tool.icon : null}
+          />
         ))}
       </Row>
     </ScrollView>

@@ -11,6 +11,8 @@ import {StyleSheet} from 'react-native';
 import {useLayout} from 'theme';
 import {useRemovalAction} from './useRemovalAction';
 
+const MAX_HEADER_NAME_LENGTH = 32;
+
 function HeaderButton({title, isLoading, ...props}) {
   return useLayout().isPhone ? (
     <IconButton label={title} isDisabled={isLoading} {...props} />
@@ -35,8 +37,9 @@ export function RecordDetail({table, query, onEdit, children}) {
   });
   const blockStyle = [styles.block, {marginHorizontal: gutter}];
   const name = record?.name ?? record?.code ?? t('common.loading');
-  // Between three buttons a phone would cut the name short.
-  const isNameBelowHeader = isPhone && Boolean(onEdit);
+  // The header's buttons would truncate these names.
+  const isNameBelowHeader =
+    Boolean(onEdit) && (isPhone || name.length > MAX_HEADER_NAME_LENGTH);
 
   return (
     <Screen>

@@ -17,7 +17,7 @@ export function NewRecordButton({textKey, onPress}) {
   const props = {
     icon: Plus,
     variant: 'primary',
-    label: t(`${textKey}.newTitle`),
+    label: t(`${textKey}.newLabel`),
     onPress,
   };
   return isPhone ? (

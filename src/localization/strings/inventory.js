@@ -2,7 +2,7 @@ export default {
   en: {
     title: 'Inventory',
     add: 'Add product',
-    newTitle: 'New product',
+    newLabel: 'New product',
     editTitle: 'Edit product',
     search: 'Name, SKU or barcode',
     emptyTitle: 'No products yet',
@@ -172,7 +172,7 @@ export default {
   de: {
     title: 'Bestand',
     add: 'Artikel anlegen',
-    newTitle: 'Neuer Artikel',
+    newLabel: 'Neu: Artikel',
     editTitle: 'Artikel bearbeiten',
     search: 'Name, Nr., Barcode',
     emptyTitle: 'Noch keine Artikel',

@@ -3,6 +3,7 @@ export default {
     users: {
       add: 'Add user',
       newTitle: 'New user',
+      newLabel: 'New user',
       editTitle: 'Edit user',
       search: 'Search users',
       emptyTitle: 'No users yet',
@@ -25,6 +26,7 @@ export default {
     locations: {
       add: 'Add location',
       newTitle: 'New location',
+      newLabel: 'New location',
       editTitle: 'Edit location',
       search: 'Search locations',
       emptyTitle: 'No locations yet',
@@ -39,6 +41,7 @@ export default {
     users: {
       add: 'Benutzer anlegen',
       newTitle: 'Neuer Benutzer',
+      newLabel: 'Neu: Benutzer',
       editTitle: 'Benutzer bearbeiten',
       search: 'Benutzer suchen',
       emptyTitle: 'Noch keine Benutzer',
@@ -62,6 +65,7 @@ export default {
     locations: {
       add: 'Standort anlegen',
       newTitle: 'Neuer Standort',
+      newLabel: 'Neu: Standort',
       editTitle: 'Standort bearbeiten',
       search: 'Standorte suchen',
       emptyTitle: 'Noch keine Standorte',
