@@ -25,6 +25,11 @@ async function openShopWithPrinter() {
   return {page: device.page, printerPage: createPrinterPage(device.page)};
 }
 
+async function openPrinterSettings(page) {
+  await createNavigationPage(page).openSection('Settings');
+  await page.getByRole('button', {name: 'Printer', exact: true}).click();
+}
+
 async function sellForCash(page) {
   const registerPage = createRegisterPage(page);
   const paymentPage = createPaymentPage(page);
@@ -38,14 +43,22 @@ async function sellForCash(page) {
 test('the owner adds a printer and prints a test page', async () => {
   const {page} = await openShop();
   const printerPage = createPrinterPage(page);
-  await createNavigationPage(page).openSection('Settings');
-  await page.getByRole('button', {name: 'Printer', exact: true}).click();
+  await openPrinterSettings(page);
 
   await printerPage.addPrinter({host: HOST});
   await printerPage.printTestPage();
 
   await expectVisible(page.getByText('The test page was sent'));
   await printerPage.expectJobs(['Test print']);
+});
+
+test('the owner removes the printer', async () => {
+  const {page, printerPage} = await openShopWithPrinter();
+  await openPrinterSettings(page);
+
+  await printerPage.removePrinter();
+
+  await expectVisible(page.getByText('Connect a receipt printer'));
 });
 
 test('a cash sale opens the drawer and prints its receipt', async () => {

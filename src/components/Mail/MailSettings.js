@@ -2,10 +2,10 @@ import {Banner} from 'common/Badge';
 import {Button} from 'common/Button';
 import {Card, ValueRow} from 'common/Card';
 import {useDialogs} from 'common/dialogs/context';
+import {EditRemoveButtons} from 'common/EditRemoveButtons';
 import {Row} from 'common/Stack';
 import {EmptyState, QueryState} from 'common/States';
 import {Text} from 'common/Text';
-import {showToast} from 'common/toasts';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
 import {useLocalization} from 'localization';
 import Mail from 'lucide-react-native/icons/mail';
@@ -42,23 +42,9 @@ function TestEmailCard({address}) {
 }
 
 function AccountCard({account}) {
-  const {t, formatError} = useLocalization();
-  const {openDialog, confirm} = useDialogs();
-  const removeAccount = useServiceMutation('mail', 'removeAccount', {
-    onError: error => showToast(formatError(error), {isError: true}),
-  });
-
-  async function confirmRemoval() {
-    const isConfirmed = await confirm({
-      title: t('mail.removeTitle'),
-      message: t('mail.removeMessage'),
-      confirmTitle: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      removeAccount.mutate();
-    }
-  }
+  const {t} = useLocalization();
+  const {openDialog} = useDialogs();
+  const removeAccount = useServiceMutation('mail', 'removeAccount');
 
   return (
     <Card title={t('mail.accountTitle')}>
@@ -66,17 +52,14 @@ function AccountCard({account}) {
       <ValueRow label={t('mail.host')} value={account.host} />
       <ValueRow label={t('mail.port')} value={String(account.port)} />
       <ValueRow label={t('mail.username')} value={account.username} />
-      <Row isWrapping>
-        <Button
-          title={t('common.edit')}
-          onPress={() => openDialog(MailAccountDialog, {account})}
-        />
-        <Button
-          title={t('common.remove')}
-          variant="dangerOutline"
-          onPress={confirmRemoval}
-        />
-      </Row>
+      <EditRemoveButtons
+        removalPrompt={{
+          title: t('mail.removeTitle'),
+          message: t('mail.removeMessage'),
+        }}
+        onEdit={() => openDialog(MailAccountDialog, {account})}
+        onRemove={removeAccount.mutateAsync}
+      />
     </Card>
   );
 }

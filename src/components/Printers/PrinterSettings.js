@@ -1,9 +1,8 @@
 import {Button} from 'common/Button';
 import {Card, ValueRow} from 'common/Card';
 import {useDialogs} from 'common/dialogs/context';
-import {Row} from 'common/Stack';
+import {EditRemoveButtons} from 'common/EditRemoveButtons';
 import {EmptyState, QueryState} from 'common/States';
-import {showToast} from 'common/toasts';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
 import {useLocalization} from 'localization';
 import Printer from 'lucide-react-native/icons/printer';
@@ -14,26 +13,13 @@ import {PrintQueue} from './PrintQueue';
 import {useTestPrint} from './useTestPrint';
 
 function PrinterCard({printer}) {
-  const {t, formatError} = useLocalization();
-  const {openDialog, confirm} = useDialogs();
+  const {t} = useLocalization();
+  const {openDialog} = useDialogs();
   const dispatch = useDispatch();
   const removePrinter = useServiceMutation('printing', 'removePrinter', {
     onSuccess: () => dispatch(printerRemoved()),
-    onError: error => showToast(formatError(error), {isError: true}),
   });
   const formatSwitch = isOn => t(isOn ? 'printers.on' : 'printers.off');
-
-  async function confirmRemoval() {
-    const isConfirmed = await confirm({
-      title: t('printers.removeTitle'),
-      message: t('printers.removeMessage'),
-      confirmTitle: t('common.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      removePrinter.mutate();
-    }
-  }
 
   return (
     <Card title={t('printers.thisRegister')}>
@@ -51,17 +37,14 @@ function PrinterCard({printer}) {
         label={t('printers.drawer')}
         value={formatSwitch(printer.hasDrawer)}
       />
-      <Row isWrapping>
-        <Button
-          title={t('common.edit')}
-          onPress={() => openDialog(PrinterDialog, {printer})}
-        />
-        <Button
-          title={t('common.remove')}
-          variant="dangerOutline"
-          onPress={confirmRemoval}
-        />
-      </Row>
+      <EditRemoveButtons
+        removalPrompt={{
+          title: t('printers.removeTitle'),
+          message: t('printers.removeMessage'),
+        }}
+        onEdit={() => openDialog(PrinterDialog, {printer})}
+        onRemove={removePrinter.mutateAsync}
+      />
     </Card>
   );
 }

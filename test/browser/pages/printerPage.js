@@ -22,6 +22,14 @@ export function createPrinterPage(page) {
       await clickButton('Save');
     },
 
+    async removePrinter() {
+      await clickButton('Remove');
+      await page
+        .getByRole('dialog')
+        .getByRole('button', {name: 'Remove'})
+        .click();
+    },
+
     setReachable: isReachable =>
       page.evaluate(value => {
         window.tillwell.services.platform.sockets.isPrinterReachable = value;
