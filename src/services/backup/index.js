@@ -87,6 +87,9 @@ export function createBackupService(context, services) {
   }
 
   return {
+    /** Runs the async `task` while no backup, restore or other such task runs. */
+    runExclusively: enqueue,
+
     createBackup: request => enqueue(() => createBackup(request)),
 
     /** Does nothing before the first run, or when today has its backup. */

@@ -1,7 +1,6 @@
 import {DomainError, splitIntoChunks} from '@tillwell/core';
 import {getDevice} from 'database/repositories/device';
 import {findRowById} from 'database/rows';
-import {createTaskQueue} from '../createTaskQueue';
 import {matchColumns} from './matchColumns';
 import {planImport} from './planImport';
 import {assertFileSize, readTable} from './readTable';
@@ -11,10 +10,8 @@ import {loadReferenceIds, saveWrites} from './writeImport';
 const ROWS_PER_TRANSACTION = 250;
 const SAMPLE_ROW_COUNT = 20;
 
-export function createImportingService(context) {
+export function createImportingService(context, services) {
   const {database, platform, authorize, runAction} = context;
-  // A second import plans only after the first has written, so it adds no duplicates.
-  const enqueue = createTaskQueue();
 
   async function savePlan({actorId, table: {kind}, onProgress}, {writes}) {
     const referenceIds = await loadReferenceIds(database);
@@ -68,7 +65,8 @@ export function createImportingService(context) {
 
     /** Returns `{newCount, updatedCount, unchangedCount, errors}`. `onProgress` receives 0 to 1. */
     importRows: request =>
-      enqueue(async () => {
+      // Another import or a restore in between would make the plan wrong.
+      services.backup.runExclusively(async () => {
         await authorize(request.actorId, 'transferData');
         const plan = await planImport(database, request);
         await savePlan(request, plan);
