@@ -1,18 +1,9 @@
-import {MAX_LISTED_REJECTIONS} from '@tillwell/core';
+import {MAX_LISTED_REJECTIONS, rejectionListReplySchema} from '@tillwell/core';
 import {toColumnValues, toSelection} from '../database/columns.js';
 
-const REJECTION_SELECTION = toSelection([
-  'id',
-  'deviceId',
-  'status',
-  'code',
-  'message',
-  'type',
-  'userId',
-  'amount',
-  'createdAt',
-  'rejectedAt',
-]);
+const REJECTION_SELECTION = toSelection(
+  Object.keys(rejectionListReplySchema.shape.rejections.element.shape),
+);
 
 export function selectLatestRejections(executor) {
   return executor('rejected_mutations')
