@@ -125,7 +125,7 @@ export function ReviewItem({item}) {
             {title}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {[item.userName, formatTime(item.createdAt)]
+            {[item.recordName, item.userName, formatTime(item.createdAt)]
               .filter(Boolean)
               .join(' · ')}
           </Text>

@@ -53,7 +53,7 @@ export function ReviewScreen({navigation}) {
   return (
     <Screen>
       <ScreenHeader title={t('review.title')} onBack={navigation.goBack} />
-      <Column isFlexible style={styles.list}>
+      <Column isFlexible>
         <QueryState query={query}>
           {items => (
             <FlashList
@@ -76,6 +76,5 @@ export function ReviewScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  list: {maxWidth: 920},
   header: {marginBottom: 12},
 });

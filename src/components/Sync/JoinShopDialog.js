@@ -7,6 +7,15 @@ import {useLocalization} from 'localization';
 import {joinFormSchema} from 'services/sync/joining';
 
 const CODE_EXAMPLE = 'K7QM-2XPD@192.168.1.20:8470';
+const CODE_ERRORS = ['wrongJoinCode', 'invalidAddress', 'insecureAddress'];
+
+/** The secret and the address are both typed into the code's field. */
+function throwForCodeField(error) {
+  if (CODE_ERRORS.includes(error.code)) {
+    error.details.field = 'code';
+  }
+  throw error;
+}
 
 /** Closes with true once the host has admitted this device. The sync itself follows in the background. */
 export function JoinShopDialog({onClose}) {
@@ -42,7 +51,7 @@ export function JoinShopDialog({onClose}) {
   const form = useSchemaForm({
     schema: joinFormSchema,
     defaultValues: {code: '', name: ''},
-    onSubmit: join,
+    onSubmit: values => join(values).catch(throwForCodeField),
   });
 
   return (

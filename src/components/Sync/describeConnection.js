@@ -11,6 +11,7 @@ const STATES = {
   notServing: {tone: 'danger', icon: TriangleAlert},
   synced: {tone: 'success', icon: Check},
   syncing: {tone: 'info', icon: RefreshCw},
+  blocked: {tone: 'neutral', icon: Check},
   offline: {tone: 'warning', icon: CloudOff},
   revoked: {tone: 'danger', icon: Ban},
   failed: {tone: 'danger', icon: TriangleAlert},
@@ -31,7 +32,10 @@ function getStateName({mode, hasListenerFailed, status}) {
   if (unsentHistoryCount > 0) {
     return 'managerNeeded';
   }
-  return queuedCount > 0 ? 'syncing' : 'synced';
+  if (queuedCount > status.blockedCount) {
+    return 'syncing';
+  }
+  return queuedCount > 0 ? 'blocked' : 'synced';
 }
 
 /** Returns `{name, tone, icon, label, hint}` for a device in server or client mode. */

@@ -7,6 +7,13 @@ export async function countQueuedMutations(executor) {
   return count;
 }
 
+export async function countBlockedMutations(executor) {
+  const {count} = await executor.queryOne(
+    "SELECT COUNT(*) AS count FROM syncQueue WHERE blockCode > ''",
+  );
+  return count;
+}
+
 /** Returns the oldest entries that are not blocked, without their rows. */
 export function listQueueHeaders(executor, limit) {
   return executor.query(

@@ -5,6 +5,7 @@ export default {
       notServing: 'Server stopped',
       synced: 'Synced',
       syncing: 'Syncing',
+      blocked: 'Connected',
       offline: 'Offline',
       revoked: 'Disconnected',
       failed: 'Sync failed',
@@ -15,6 +16,8 @@ export default {
         'This tablet is the shop’s server. Keep it plugged in, on the shop’s network and with Tillwell open.',
       notServing:
         'The other registers cannot reach this tablet. Check its network, or change the port in its address under Settings.',
+      blocked:
+        'Everything has reached the server, except what waits for an approval.',
       synced: 'Everything on this register has reached the server.',
       syncing:
         'This register is exchanging changes with the server. You can keep selling.',
@@ -178,6 +181,7 @@ export default {
       notServing: 'Server gestoppt',
       synced: 'Abgeglichen',
       syncing: 'Abgleich läuft',
+      blocked: 'Verbunden',
       offline: 'Offline',
       revoked: 'Getrennt',
       failed: 'Abgleich gestört',
@@ -188,6 +192,8 @@ export default {
         'Dieses Tablet ist der Server des Geschäfts. Lassen Sie es am Strom und im Netzwerk des Geschäfts, und lassen Sie Tillwell geöffnet.',
       notServing:
         'Die anderen Kassen erreichen dieses Tablet nicht. Prüfen Sie das Netzwerk oder ändern Sie in den Einstellungen den Port der Adresse.',
+      blocked:
+        'Alles ist beim Server angekommen, außer dem, was auf eine Freigabe wartet.',
       synced: 'Alles von dieser Kasse ist beim Server angekommen.',
       syncing:
         'Diese Kasse tauscht Änderungen mit dem Server aus. Sie können weiter verkaufen.',

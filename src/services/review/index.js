@@ -27,12 +27,21 @@ function getApprovalPermission(type) {
     : permission;
 }
 
+/** Tells an approver which product, user or card the mutation is about. */
+function getRecordName({rows}) {
+  const record = Object.values(rows)
+    .flat()
+    .find(row => row.name ?? row.code);
+  return record?.name ?? record?.code;
+}
+
 function describeBlockedEntry({blockCode, mutation}) {
   const {id, type, userId, createdAt} = mutation;
   return {
     kind: blockCode === 'orderWaiting' ? 'orderWaiting' : 'blocked',
     reviewKey: `mutation:${id}`,
     subjectId: id,
+    recordName: getRecordName(mutation),
     orderId: getOrderIds(mutation)[0],
     permission: getApprovalPermission(type),
     amount: getMutationAmount(mutation),

@@ -4,6 +4,7 @@ import {
   updateClientState,
 } from 'database/repositories/clientState';
 import {
+  countBlockedMutations,
   countQueuedMutations,
   unblockMutations,
 } from 'database/repositories/syncQueue';
@@ -15,6 +16,8 @@ import {createPush} from './push';
 export const INITIAL_SYNC_STATUS = {
   connection: 'connecting',
   queuedCount: 0,
+  // The part of `queuedCount` that waits for a sign-in or an approval.
+  blockedCount: 0,
   // `{direction: 'up' | 'down', doneCount, totalCount}` during a long transfer.
   progress: null,
   // The history that a host with a new epoch lacks, and only a manager may send.
@@ -48,7 +51,10 @@ export function createSynchronizer(context, connection) {
     updateStatus({progress: {direction: 'down', ...progress}});
 
   async function refreshQueuedCount() {
-    updateStatus({queuedCount: await countQueuedMutations(database)});
+    updateStatus({
+      queuedCount: await countQueuedMutations(database),
+      blockedCount: await countBlockedMutations(database),
+    });
   }
 
   /** The queue goes up with the history, since it may hold the only version of the owner. */
