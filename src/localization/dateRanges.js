@@ -25,17 +25,19 @@ export function getPresetRanges(today) {
   };
 }
 
-/** The year is left out when both days lie in the year of `today`. */
+/** Names a shared year once, and not at all when it is the year of `today`. */
 export function formatDateRange(
   {startDate, endDate},
   {formatDate},
   today = '',
 ) {
-  const isCurrentYear = [startDate, endDate].every(
-    date => date.slice(0, 4) === today.slice(0, 4),
+  const isInEndYear = date => date.slice(0, 4) === endDate.slice(0, 4);
+  const isOneYear = isInEndYear(startDate);
+  const endText = formatDate(
+    endDate,
+    isOneYear && isInEndYear(today) ? 'monthDay' : 'date',
   );
-  const format = isCurrentYear ? 'monthDay' : 'date';
-  return [...new Set([startDate, endDate])]
-    .map(date => formatDate(date, format))
-    .join(' – ');
+  return startDate === endDate
+    ? endText
+    : `${formatDate(startDate, isOneYear ? 'monthDay' : 'date')} – ${endText}`;
 }

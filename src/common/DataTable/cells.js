@@ -15,8 +15,7 @@ function getAlignment(column) {
 /** Text sorts from A on first, and everything else from the largest. Without `sort` the header is no button. */
 export function HeaderCell({column, sort, onSort}) {
   const {t} = useLocalization();
-  const {key, label, type} = column;
-  const isSorted = sort?.key === key;
+  const {key, label, type, isSorted} = column;
   const sortedLabelKey = sort?.isDescending
     ? 'reports.sortedDescending'
     : 'reports.sortedAscending';

@@ -86,7 +86,7 @@ export function DataTable({
   const totalsRow = getTotalsRow({columns, totals}, localizer);
   const shownRows = totalsRow ? [...pageRows, totalsRow] : pageRows;
   const shownColumns = useColumnLayout(
-    columns,
+    columns.map(column => ({...column, isSorted: column.key === sort?.key})),
     shownRows,
     width - 2 * ROW_INSET,
   );

@@ -1,10 +1,11 @@
 export const CELL_PADDING = 8;
-export const SORT_ICON_WIDTH = 18;
+const SORT_ICON_WIDTH = 18;
 
 /** React Native cannot measure text before it is drawn. This is a wide font's average, per unit of font size. */
-const CHARACTER_WIDTH = 0.62;
+const CHARACTER_WIDTH = 0.58;
 /** Longer text wraps when the table is short of room. */
-const MAX_UNWRAPPED_LENGTH = 15;
+const MAX_UNWRAPPED_LENGTH = 13;
+const HEADER_FONT_RATIO = 0.95;
 const MAX_PREFERRED_LENGTH = 40;
 
 function getMaxLength(texts) {
@@ -12,11 +13,12 @@ function getMaxLength(texts) {
 }
 
 /** Returns the width that a column needs for its `label` and cell `texts`, and the one that it would like. */
-export function measureColumn({label, type}, texts, fontSize) {
+export function measureColumn({label, type, isSorted}, texts, fontSize) {
   const getWidth = length =>
     Math.ceil(length * CHARACTER_WIDTH * fontSize) + 2 * CELL_PADDING;
   const headerWidth =
-    getWidth(0.9 * getMaxLength(label.split(' '))) + SORT_ICON_WIDTH;
+    getWidth(HEADER_FONT_RATIO * getMaxLength(label.split(' '))) +
+    (isSorted ? SORT_ICON_WIDTH : 0);
   const length = Math.min(getMaxLength(texts), MAX_PREFERRED_LENGTH);
   const canWrap = type === 'text' || type === 'time';
   return {

@@ -8,6 +8,8 @@ import {useLayout} from 'theme';
 
 /** A longer value takes the smaller font. */
 const MAX_LARGE_VALUE_LENGTH = 10;
+/** On a phone, a longer value takes a whole row. */
+const MAX_HALF_ROW_VALUE_LENGTH = 11;
 
 function Change({change}) {
   const {formatPercent} = useLocalization();
@@ -28,15 +30,16 @@ export function FigureCards({figures}) {
   const texts = figures.map(
     figure => formatValue(figure.value, figure, localizer) || '–',
   );
-  const isLarge =
-    !isPhone && texts.every(text => text.length <= MAX_LARGE_VALUE_LENGTH);
+  const maxLength = Math.max(...texts.map(text => text.length));
+  const isLarge = !isPhone && maxLength <= MAX_LARGE_VALUE_LENGTH;
+  const narrowStyle =
+    isPhone && maxLength > MAX_HALF_ROW_VALUE_LENGTH
+      ? styles.fullWidth
+      : styles.halfWidth;
   return (
     <Row isWrapping gap={isPhone ? 8 : 12} align="stretch">
       {figures.map(({key, label, change = null, note}, index) => (
-        <Card
-          key={key}
-          gap={2}
-          style={[styles.card, !isWide && styles.halfWidth]}>
+        <Card key={key} gap={2} style={[styles.card, !isWide && narrowStyle]}>
           <Text color="textSecondary">{label}</Text>
           <Text
             variant={isLarge ? 'title' : 'heading'}
@@ -59,4 +62,5 @@ export function FigureCards({figures}) {
 const styles = StyleSheet.create({
   card: {flexGrow: 1, flexBasis: '20%', padding: 16},
   halfWidth: {flexBasis: '40%'},
+  fullWidth: {flexBasis: '100%'},
 });

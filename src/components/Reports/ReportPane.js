@@ -11,6 +11,8 @@ import {ReportContent} from './ReportContent';
 import {ReportFilters} from './ReportFilters';
 import {useReport} from './useReport';
 
+const LABELLED_ACTIONS_MIN_WIDTH = 1200;
+
 export function ReportPane({
   reportId,
   filters,
@@ -18,8 +20,11 @@ export function ReportPane({
   onSelectReport,
 }) {
   const {t} = useLocalization();
-  const {colors} = useTheme();
-  const {isWide, isPhone} = useLayout();
+  const {colors, fontScale} = useTheme();
+  const {width, isWide, isPhone} = useLayout();
+  const isToolbarCrowded =
+    REPORTS[reportId].hasProduct ||
+    width < LABELLED_ACTIONS_MIN_WIDTH * fontScale;
   const {query, getTableProps, resetPages, getDocument} = useReport(
     reportId,
     filters,
@@ -27,7 +32,7 @@ export function ReportPane({
   const actions = (
     <DocumentActions
       getDocument={getDocument}
-      isCompact={isPhone || (isWide && REPORTS[reportId].hasProduct)}
+      isCompact={isPhone || (isWide && isToolbarCrowded)}
       isDisabled={!query.data?.sections.length}
     />
   );

@@ -170,7 +170,7 @@ export default {
     firstDay: 'Erster Tag',
     lastDay: 'Letzter Tag',
     presets: {
-      allDates: 'Gesamter Zeitraum',
+      allDates: 'Alle Tage',
       today: 'Heute',
       yesterday: 'Gestern',
       thisWeek: 'Diese Woche',

@@ -1,4 +1,5 @@
 import {createLocalizer} from 'localization/createLocalizer';
+import {waitForAssertion} from '../waitFor';
 import {createNavigationPage} from './navigationPage';
 
 export function createReportsPage(
@@ -13,9 +14,7 @@ export function createReportsPage(
   const getTable = name => page.getByRole('table', {name, exact: true});
 
   return {
-    getTable,
     getFigure: key => page.getByTestId(`figure-${key}`),
-    getRows: tableName => getTable(tableName).getByRole('row'),
     selectLocation: name => selectOption(t('reports.columns.location'), name),
     selectGrouping: grouping =>
       selectOption(t('reports.grouping'), t(`reports.groupings.${grouping}`)),
@@ -28,6 +27,18 @@ export function createReportsPage(
     showNextPage: () => getButton(t('reports.nextPage')).first().click(),
     openDateRange: () =>
       page.getByRole('button', {name: t('reports.dateRange')}).click(),
+
+    /** `rowIndex` counts from the first row under the header. */
+    expectRow: (tableName, rowIndex, expectedTexts) =>
+      waitForAssertion(async () => {
+        const row = getTable(tableName)
+          .getByRole('row')
+          .nth(rowIndex + 1);
+        const texts = await row.getByRole('cell').allInnerTexts();
+        expect(texts.map(text => text.replace(/\s/g, ' '))).toEqual(
+          expect.arrayContaining(expectedTexts),
+        );
+      }),
 
     async open() {
       await createNavigationPage(page, t('navigation.more')).openSection(
