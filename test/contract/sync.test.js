@@ -91,6 +91,36 @@ describeHosts(shop => {
     expect(await pullNewMutations()).toEqual([]);
   });
 
+  test('the stored range of each parallel push covers exactly its batch', async () => {
+    const batches = [1, 2, 3, 1, 2, 3].map(createSales);
+
+    const replies = await Promise.all(
+      batches.map(mutations => client.post('/sync', {mutations})),
+    );
+
+    for (const [index, mutations] of batches.entries()) {
+      const range = replies[index].body.storedRange;
+      const {body} = await client.get(
+        `/sync?since=${range.since}&limit=${mutations.length}`,
+      );
+      expect(body).toMatchObject({mutations, cursor: range.cursor});
+    }
+  });
+
+  test("the stored range leaves out the host's corrections", async () => {
+    const invoice = factory.createInvoice();
+    const payments = [1, 2].map(() => factory.createInvoicePayment(invoice));
+
+    const {body} = await client.post('/sync', {
+      mutations: [invoice, ...payments],
+    });
+
+    expect(body.storedRange.since).toBe(since);
+    expect(
+      await pullNewMutations({since: body.storedRange.cursor}),
+    ).toMatchObject([{type: 'correction'}]);
+  });
+
   test('pages continue at their cursor and count what remains', async () => {
     const sales = createSales(5);
     await storeMutations(client, sales);

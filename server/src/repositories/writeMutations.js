@@ -71,7 +71,8 @@ function buildRowInsert(transaction, table, {rows, syncedAts, rowIndexes}) {
 
 /**
  * Appends `mutations` to the log after `lastMutation`, stores their rows and deletes
- * their earlier rejections, all in one statement. The caller holds the host lock.
+ * their earlier rejections, all in one statement. Returns the `syncedAt` of each.
+ * The caller holds the host lock.
  */
 export async function writeMutations(
   transaction,
@@ -79,7 +80,7 @@ export async function writeMutations(
   {lastMutation, now},
 ) {
   if (mutations.length === 0) {
-    return;
+    return [];
   }
   const firstSyncedAt = getFirstSyncedAt({
     lastSyncedAt: lastMutation.syncedAt,
@@ -107,4 +108,5 @@ export async function writeMutations(
   ];
   const clauses = statements.map((_, index) => `write_${index} AS (?)`);
   await transaction.raw(`WITH ${clauses} SELECT`, statements);
+  return numberedMutations.map(mutation => mutation.syncedAt);
 }

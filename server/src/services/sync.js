@@ -2,6 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {
   createIdGenerator,
   getPushLookups,
+  getStoredRange,
   parsePushBatch,
   planPush,
   takePage,
@@ -43,6 +44,21 @@ async function readPage(transaction, {since, limit}) {
   };
 }
 
+/** `syncedAts` starts with the mutation that precedes those of `plans` in the log. */
+function createPushReplies(plans, epoch, syncedAts) {
+  let offset = 0;
+  return plans.map(plan => {
+    const [since, firstSyncedAt] = syncedAts.slice(offset, offset + 2);
+    offset += plan.mutations.length;
+    return {
+      epoch,
+      results: plan.results,
+      storedRange: getStoredRange(plan, {since, firstSyncedAt}),
+      records: plan.records,
+    };
+  });
+}
+
 export function createSyncService({database, clock}) {
   const createId = createIdGenerator({
     getTime: clock.getTime,
@@ -75,7 +91,7 @@ export function createSyncService({database, clock}) {
     const plans = pushes.map(push =>
       planGroupMember(push, {...state, storeId}, now),
     );
-    await writeMutations(
+    const syncedAts = await writeMutations(
       transaction,
       plans.flatMap(plan => plan.mutations),
       {lastMutation, now},
@@ -84,7 +100,10 @@ export function createSyncService({database, clock}) {
       transaction,
       plans.flatMap(plan => plan.rejections),
     );
-    return plans.map(({results, records}) => ({epoch, results, records}));
+    return createPushReplies(plans, epoch, [
+      lastMutation.syncedAt,
+      ...syncedAts,
+    ]);
   }
 
   const enqueuePush = createPushQueue(pushes =>
