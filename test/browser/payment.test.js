@@ -53,6 +53,30 @@ test('a double tap on Complete makes one order', async () => {
   expect(await listOrders()).toHaveLength(1);
 });
 
+test('a double tap on Pay does not complete the sale on a phone', async () => {
+  const {page, register, payment} = await openRegister({
+    viewport: VIEWPORTS.phone,
+  });
+  await register.addProduct('Tea');
+
+  // The state is read in the frame in which Complete appears, as that is when a second tap lands.
+  const isDisabled = await page.getByTestId('pay').evaluate(
+    payButton =>
+      new Promise(resolve => {
+        new MutationObserver(() => {
+          const button = document.querySelector('[data-testid=complete]');
+          if (button) {
+            resolve(button.disabled);
+          }
+        }).observe(document.body, {childList: true, subtree: true});
+        payButton.click();
+      }),
+  );
+
+  expect(isDisabled).toBe(true);
+  await payment.complete();
+});
+
 test('a failed write saves nothing, keeps the cart and its tenders, and can be retried', async () => {
   const {page, shop, tea, register, payment, receipt, listOrders} =
     await openRegister();

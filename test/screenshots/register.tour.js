@@ -62,6 +62,10 @@ defineRegisterTour('register', 'cashier', async steps => {
   await page.keyboard.press('Enter');
   await capture('cart');
 
+  await clickButton('common.decrease', {name: ''});
+  await capture('undo');
+  await clickButton('common.undo');
+
   await page.getByTestId('order-discount').click();
   await getField('common.discount').fill('50');
   await capture('discount');
@@ -105,6 +109,7 @@ defineRegisterTour('scanner', 'owner', async steps => {
 defineRegisterTour('payment', 'owner', async steps => {
   const {page, shop, register, capture, chooseMethod, typeDigits} = steps;
   await shop.issueGiftCard('TOUR-7Q2M', 1000);
+  await shop.updateStore({cashIncrement: 10});
   await steps.fillCart();
   await register.pay();
   await capture('exact');
@@ -112,7 +117,10 @@ defineRegisterTour('payment', 'owner', async steps => {
   await chooseMethod('gift_card');
   await steps.getField('payment.giftCardCode').fill('TOUR-7Q2M');
   await capture('gift-card');
-  await page.keyboard.press('Enter');
+  await steps.clickButton('records.scan');
+  await capture('scan-dialog');
+  await steps.closeDialog();
+  await steps.clickButton('payment.addGiftCard');
   await chooseMethod('card_external');
   await typeDigits('9900');
   await capture('too-large');

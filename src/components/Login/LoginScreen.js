@@ -7,8 +7,8 @@ import {useLocalization} from 'localization';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {useDispatch} from 'react-redux';
-import {signedIn} from 'store/session/slice';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectLastUserId, signedIn} from 'store/session/slice';
 import {createStyles, useLayout} from 'theme';
 import {PinPad} from './PinPad';
 import {useLoginUsers} from './useLoginUsers';
@@ -70,9 +70,11 @@ function LoginPanes({users, onLock}) {
   const {isPhone, isWide} = useLayout();
   const styles = useStyles();
   const [selectedId, setSelectedId] = useState(null);
+  const lastUserId = useSelector(selectLastUserId);
+  const findUser = userId => users.find(({id}) => id === userId);
   // A phone shows the keypad as a sheet, and only once a tile is chosen.
   const user =
-    users.find(({id}) => id === selectedId) ?? (isPhone ? null : users[0]);
+    findUser(selectedId) ?? (isPhone ? null : findUser(lastUserId) ?? users[0]);
   const greeting = user && t('login.greeting', {name: user.name.split(' ')[0]});
   const pinPad = user && (
     <PinPad

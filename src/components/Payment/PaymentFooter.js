@@ -3,6 +3,7 @@ import {Button} from 'common/Button';
 import {ValueRow} from 'common/Card';
 import {Column, Row} from 'common/Stack';
 import {Text} from 'common/Text';
+import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
 import {useLocalization} from 'localization';
 import {createStyles, RADIUS, useLayout} from 'theme';
 
@@ -44,7 +45,9 @@ function ChangeDue({change}) {
 
 export function PaymentFooter({payment, style}) {
   const {t, formatMoney} = useLocalization();
-  const {isPhone} = useLayout();
+  const {isPhone, isWide} = useLayout();
+  // In a narrow window Complete lies exactly where Pay was.
+  const isGuarded = useDoubleTapGuard() && !isWide;
   const {remaining, rounding, change, isComplete} = payment.settlement;
   return (
     <Column gap={isPhone ? 8 : 12} style={style}>
@@ -68,7 +71,7 @@ export function PaymentFooter({payment, style}) {
         variant="primary"
         testID="complete"
         title={t('payment.complete')}
-        isDisabled={!isComplete}
+        isDisabled={!isComplete || isGuarded}
         isLoading={payment.isCompleting}
         onPress={payment.complete}
       />

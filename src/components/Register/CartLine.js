@@ -84,10 +84,15 @@ function StockWarning({line: {productId, stock}}) {
   );
 }
 
-function LineContent({line, changeQuantity, editLine}) {
+/** Selects its own line, so a change renders neither another line nor the swipe gesture. */
+function LineContent({lineId, changeQuantity, editLine}) {
   const localizer = useLocalization();
   const {t, formatMoney} = localizer;
   const styles = useStyles();
+  const line = useSelector(state => selectLine(state, lineId));
+  if (!line) {
+    return null;
+  }
   const {name, qty, unitPrice, discount} = line;
   const amount = unitPrice * qty;
   return (
@@ -134,9 +139,7 @@ function RemoveAction() {
 
 const renderRemoveAction = () => <RemoveAction />;
 
-/** Selects its own line, so a change to one line renders no other. */
 function SwipeableLine({lineId}) {
-  const line = useSelector(state => selectLine(state, lineId));
   const {removeLine, ...actions} = useLineActions(lineId);
   const swipeableRef = useRef(null);
 
@@ -152,7 +155,7 @@ function SwipeableLine({lineId}) {
       useNativeAnimations={false}
       renderRightActions={renderRemoveAction}
       onSwipeableOpen={removeSwipedLine}>
-      {line && <LineContent line={line} {...actions} />}
+      <LineContent lineId={lineId} {...actions} />
     </Swipeable>
   );
 }

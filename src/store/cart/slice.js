@@ -1,4 +1,4 @@
-import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {createSelector, createSlice, original} from '@reduxjs/toolkit';
 import {MAX_CART_LINES, MAX_QUANTITY, sumBy} from '@tillwell/core';
 import {applyCartReferences, getProductFields} from './references';
 
@@ -27,6 +27,11 @@ function findLine(sale, lineId) {
   return sale.lines.find(line => line.id === lineId);
 }
 
+/** Searches the plain lines, as Immer would create a proxy for each line that it visits. */
+function findDraftLine(sale, predicate) {
+  return sale.lines[original(sale.lines).findIndex(predicate)];
+}
+
 export const cartSlice = createSlice({
   name: 'cart',
   initialState: INITIAL_CART_STATE,
@@ -38,7 +43,8 @@ export const cartSlice = createSlice({
     /** `unitPrice` is given only for a product whose price is asked. */
     productAdded(state, {payload: {product, unitPrice = product.price}}) {
       const {sale} = state;
-      const line = sale.lines.find(
+      const line = findDraftLine(
+        sale,
         candidate =>
           candidate.productId === product.id &&
           candidate.unitPrice === unitPrice &&
@@ -62,7 +68,7 @@ export const cartSlice = createSlice({
     },
 
     lineChanged({sale}, {payload: {lineId, changes}}) {
-      const line = findLine(sale, lineId);
+      const line = findDraftLine(sale, ({id}) => id === lineId);
       if (line) {
         Object.assign(line, changes);
       }

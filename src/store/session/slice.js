@@ -2,10 +2,11 @@ import {createSlice} from '@reduxjs/toolkit';
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: {userId: null},
+  initialState: {userId: null, lastUserId: null},
   reducers: {
     signedIn(state, {payload: userId}) {
       state.userId = userId;
+      state.lastUserId = userId;
     },
     locked(state) {
       state.userId = null;
@@ -13,8 +14,11 @@ export const sessionSlice = createSlice({
     /** Restarts the saga's auto-lock timeout. */
     activityDetected() {},
   },
-  selectors: {selectUserId: state => state.userId},
+  selectors: {
+    selectUserId: state => state.userId,
+    selectLastUserId: state => state.lastUserId,
+  },
 });
 
 export const {activityDetected, signedIn, locked} = sessionSlice.actions;
-export const {selectUserId} = sessionSlice.selectors;
+export const {selectLastUserId, selectUserId} = sessionSlice.selectors;
