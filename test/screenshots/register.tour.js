@@ -107,7 +107,7 @@ defineRegisterTour('scanner', 'owner', async steps => {
 });
 
 defineRegisterTour('payment', 'owner', async steps => {
-  const {page, shop, register, capture, chooseMethod, typeDigits} = steps;
+  const {shop, register, capture, chooseMethod, typeDigits} = steps;
   await shop.issueGiftCard('TOUR-7Q2M', 1000);
   await shop.updateStore({cashIncrement: 10});
   await steps.fillCart();
