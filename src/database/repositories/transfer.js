@@ -1,4 +1,4 @@
-import {RECORD_TABLES} from '@tillwell/core';
+import {RECORD_TABLES, TABLE_COLUMNS} from '@tillwell/core';
 import {decodeRow, getColumnList} from '../rows';
 
 const PAGE_SIZE = 1000;
@@ -11,7 +11,6 @@ function selectName(table, idColumn) {
 const DERIVED_COLUMNS = {
   products: {
     category: selectName('categories', 'categoryId'),
-    supplier: selectName('suppliers', 'supplierId'),
     stock:
       'COALESCE((SELECT quantity FROM stockLevels WHERE productId = products.id AND locationId = ?), 0)',
   },
@@ -20,12 +19,26 @@ const DERIVED_COLUMNS = {
     balance:
       '(SELECT COALESCE(SUM(delta), 0) FROM giftCardEntries WHERE giftCardId = giftCards.id)',
   },
-  stockMoves: {productName: selectName('products', 'productId')},
-  refundLines: {productName: selectName('products', 'productId')},
 };
 
+/** The tables whose names stand beside an id, by the id column's prefix. */
+const NAMED_TABLES = {
+  user: 'users',
+  location: 'locations',
+  customer: 'customers',
+  supplier: 'suppliers',
+  product: 'products',
+};
+
+/** Returns the SQL expression of each derived column of `table`, by name. */
 export function getDerivedColumns(table) {
-  return Object.keys(DERIVED_COLUMNS[table] ?? {});
+  const nameColumns = Object.entries(NAMED_TABLES)
+    .filter(([prefix]) => TABLE_COLUMNS[table].includes(`${prefix}Id`))
+    .map(([prefix, namedTable]) => [
+      prefix,
+      selectName(namedTable, `${table}.${prefix}Id`),
+    ]);
+  return {...Object.fromEntries(nameColumns), ...DERIVED_COLUMNS[table]};
 }
 
 function getLiveCondition(table) {
@@ -36,7 +49,7 @@ function getLiveCondition(table) {
 export async function forEachRowPage(database, {table, locationId}, onPage) {
   const columns = [
     getColumnList(table),
-    ...Object.entries(DERIVED_COLUMNS[table] ?? {}).map(
+    ...Object.entries(getDerivedColumns(table)).map(
       ([name, expression]) => `${expression} AS ${name}`,
     ),
   ];

@@ -91,7 +91,7 @@ test('a formula is exported as text', async () => {
   expect(row.Name).toBe(`'=SUM(A1) "große" Tasse`);
 });
 
-test('an order has decimal amounts, its local time and its status', async () => {
+test("an order has decimal amounts, its local time, its status and its user's name", async () => {
   const shop = await createTestShop();
   shop.platform.clock.utcOffset = -210;
   await shop.sell([{product: await shop.addProduct({price: 1450}), qty: 2}], {
@@ -104,6 +104,7 @@ test('an order has decimal amounts, its local time and its status', async () => 
       orderDiscountValue: '1.00',
       createdAt: '2026-03-10T08:30:00-03:30',
       status: 'paid',
+      user: 'Olivia',
     },
   ]);
 });

@@ -1,5 +1,6 @@
 import {
   amountField,
+  dateField,
   formatDecimal,
   getLocalTime,
   signedAmountField,
@@ -48,6 +49,9 @@ function createCellFormatter(table, column, exponent) {
     column === 'balance' || [amountField, signedAmountField].includes(schema);
   return row => {
     const value = row[column];
+    if (schema === dateField && value) {
+      return createPlainCell(value);
+    }
     if (typeof value !== 'number') {
       return value;
     }
@@ -64,7 +68,7 @@ function createCellFormatter(table, column, exponent) {
 export function getSchemaColumns(table, exponent) {
   return [
     ...Object.keys(TABLE_SCHEMAS[table].shape),
-    ...getDerivedColumns(table),
+    ...Object.keys(getDerivedColumns(table)),
   ]
     .filter(column => !OMITTED_COLUMNS.includes(column))
     .map(column => ({
