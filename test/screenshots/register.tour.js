@@ -121,6 +121,7 @@ defineRegisterTour('payment', 'owner', async steps => {
   await capture('scan-dialog');
   await steps.closeDialog();
   await steps.clickButton('payment.addGiftCard');
+  await steps.getField('payment.giftCardCode').waitFor({state: 'hidden'});
   await chooseMethod('card_external');
   await typeDigits('9900');
   await capture('too-large');

@@ -114,7 +114,7 @@ export function AmountEntry({payment}) {
       <Keypad
         onDigits={digits => updateDraft(appendDigits, digits)}
         onBackspace={() => updateDraft(deleteLastDigit)}
-        style={styles.entry}
+        style={[styles.entry, !isPhone && styles.keypad]}
       />
     </Column>
   );
@@ -122,6 +122,7 @@ export function AmountEntry({payment}) {
 
 const useStyles = createStyles(({colors}) => ({
   entry: {flexGrow: 1},
+  keypad: {minHeight: 280},
   amountRow: {minHeight: 66},
   phoneAmountRow: {minHeight: 44},
   label: {flexShrink: 1},

@@ -62,7 +62,12 @@ export function PaymentLayout({bill}) {
             selectedMethod={draft.method}
             onSelect={method => updateDraft(selectMethod, method, settlement)}
           />
-          <Card style={[styles.entry, isPhone && styles.phoneEntry]}>
+          <Card
+            style={[
+              styles.entry,
+              isWide && styles.growing,
+              isPhone && styles.phoneEntry,
+            ]}>
             <Entry payment={payment} />
           </Card>
           {!isWide && (
@@ -93,7 +98,9 @@ export function PaymentLayout({bill}) {
 
 const useStyles = createStyles(({colors}) => ({
   split: {flexDirection: 'row'},
-  entry: {flexGrow: 1, padding: 24},
+  entry: {padding: 24},
+  // Above a bottom footer it would shrink, and move the keys, when the change appears.
+  growing: {flexGrow: 1},
   phoneEntry: {padding: 12},
   summary: {gap: 28, padding: 20},
   sideFooter: {padding: 20, paddingTop: 8},

@@ -4,7 +4,7 @@ import {useExclusiveCallback} from 'hooks/useExclusiveCallback';
 import {useShop} from 'hooks/useShop';
 import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import {createPaymentDraft, settlePaymentDraft} from 'store/cart/paymentDraft';
 import {
   cartRefreshRequested,
@@ -13,27 +13,29 @@ import {
 } from 'store/cart/slice';
 import {paymentCompleted} from 'store/printing/slice';
 
+/** Tenders that were drafted for the other direction of an exchange do not apply. */
+function resolveDraft(storedDraft, {balance, exchange}) {
+  const isRefund = balance < 0;
+  return storedDraft?.isRefund === isRefund
+    ? storedDraft
+    : createPaymentDraft({
+        isRefund,
+        method: isRefund ? exchange.refundMethod : 'cash',
+      });
+}
+
 /** Holds the draft tenders of `bill` (see useBill) and completes it. */
 export function usePayment(bill) {
-  const {invoiceId, balance, exchange} = bill;
+  const {invoiceId, balance} = bill;
   const {store} = useShop();
-  const dispatch = useDispatch();
+  const {dispatch, getState} = useStore();
   const navigation = useNavigation();
   const [error, setError] = useState(null);
   const [initialBalance] = useState(balance);
   const storedDraft = useSelector(state =>
     selectPaymentDraft(state, invoiceId),
   );
-
-  // Tenders that were drafted for the other direction of an exchange do not apply.
-  const isRefund = balance < 0;
-  const draft =
-    storedDraft?.isRefund === isRefund
-      ? storedDraft
-      : createPaymentDraft({
-          isRefund,
-          method: isRefund ? exchange.refundMethod : 'cash',
-        });
+  const draft = resolveDraft(storedDraft, bill);
   const settlement = settlePaymentDraft(draft, {
     amountDue: Math.abs(balance),
     cashIncrement: store.cashIncrement,
@@ -70,8 +72,16 @@ export function usePayment(bill) {
     updateDraft(reduceDraft, ...args) {
       if (!isCompleting) {
         setError(null);
+        // A gift card arrives after a lookup, when `draft` may be outdated.
+        const latestDraft = resolveDraft(
+          selectPaymentDraft(getState(), invoiceId),
+          bill,
+        );
         dispatch(
-          paymentDraftChanged({invoiceId, draft: reduceDraft(draft, ...args)}),
+          paymentDraftChanged({
+            invoiceId,
+            draft: reduceDraft(latestDraft, ...args),
+          }),
         );
       }
     },

@@ -72,6 +72,7 @@ export function selectMethod(draft, method, {entry, canSplit}) {
   return setEntryAmount({...draft, tenders, method}, null);
 }
 
+/** Cash takes the rest, unless another method was selected during the card's lookup. */
 export function addGiftCardTender(draft, {id, code, balance}, amount) {
   const previous = draft.tenders.find(tender => tender.giftCardId === id);
   const tender = {
@@ -85,7 +86,9 @@ export function addGiftCardTender(draft, {id, code, balance}, amount) {
     ...draft.tenders.filter(other => other !== previous),
     tender,
   ];
-  return setEntryAmount({...draft, tenders, method: 'cash'}, null);
+  return draft.method === 'gift_card'
+    ? setEntryAmount({...draft, tenders, method: 'cash'}, null)
+    : {...draft, tenders};
 }
 
 /** `index` counts the settled tenders, of which the entry is the last. */

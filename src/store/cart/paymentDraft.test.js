@@ -105,6 +105,22 @@ test('one gift card that is added twice stays one tender', () => {
   ]);
 });
 
+test.each([
+  ['gift_card', 'cash'],
+  ['check', 'check'],
+])(
+  'a gift card that arrives while %s is selected leaves the rest to %s',
+  (selectedMethod, method) => {
+    const draft = addGiftCardTender(
+      createEntry(selectedMethod, null),
+      GIFT_CARD,
+      1000,
+    );
+
+    expect(settle(draft).entry).toEqual({method, amount: 1500});
+  },
+);
+
 test('removing a gift card returns its amount to the exact cash', () => {
   const draft = addGiftCardTender(createPaymentDraft(), GIFT_CARD, 1000);
 
