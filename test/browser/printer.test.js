@@ -27,7 +27,9 @@ async function openShopWithPrinter() {
 
 async function openPrinterSettings(page) {
   await createNavigationPage(page).openSection('Settings');
-  await page.getByRole('button', {name: 'Printer', exact: true}).click();
+  await page
+    .getByRole('button', {name: 'Receipt printer', exact: true})
+    .click();
 }
 
 async function sellForCash(page) {

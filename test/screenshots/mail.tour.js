@@ -37,6 +37,7 @@ defineTour(
     await fillField('mail.to', 'accountant@example.com');
     await capture('compose');
     await clickButton('mail.send');
+    await page.getByRole('dialog').getByRole('alert').waitFor();
     await capture('refused');
   },
 );

@@ -1,9 +1,9 @@
 import {Banner} from 'common/Badge';
 import {Button} from 'common/Button';
-import {Card, ValueRow} from 'common/Card';
+import {Card} from 'common/Card';
 import {useDialogs} from 'common/dialogs/context';
 import {EditRemoveButtons} from 'common/EditRemoveButtons';
-import {Row} from 'common/Stack';
+import {Column, Row} from 'common/Stack';
 import {EmptyState, QueryState} from 'common/States';
 import {Text} from 'common/Text';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
@@ -11,6 +11,8 @@ import {useLocalization} from 'localization';
 import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
 import {MailAccountDialog} from './MailAccountDialog';
+
+const SHOWN_FIELDS = ['fromAddress', 'host', 'port', 'username'];
 
 function TestEmailCard({address}) {
   const {t, formatError} = useLocalization();
@@ -48,10 +50,14 @@ function AccountCard({account}) {
 
   return (
     <Card title={t('mail.accountTitle')}>
-      <ValueRow label={t('mail.fromAddress')} value={account.fromAddress} />
-      <ValueRow label={t('mail.host')} value={account.host} />
-      <ValueRow label={t('mail.port')} value={String(account.port)} />
-      <ValueRow label={t('mail.username')} value={account.username} />
+      {SHOWN_FIELDS.map(name => (
+        <Column key={name}>
+          <Text variant="caption" color="textSecondary">
+            {t(`mail.${name}`)}
+          </Text>
+          <Text>{account[name]}</Text>
+        </Column>
+      ))}
       <EditRemoveButtons
         removalPrompt={{
           title: t('mail.removeTitle'),

@@ -1,6 +1,6 @@
 import {waitForAssertion} from '../waitFor';
 
-/** Settings > Printer, the Register's printer pill, and the preview's printer. */
+/** Settings > Receipt printer, the Register's printer pill, and the preview's printer. */
 export function createPrinterPage(page) {
   const clickButton = name =>
     page.getByRole('button', {name, exact: true}).last().click();
