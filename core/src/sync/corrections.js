@@ -1,6 +1,8 @@
 import {groupBy, sortChronologically} from '../collections.js';
+import {MAX_AMOUNT} from '../money/decimalText.js';
 import {getMissingOrderEffects} from '../orders/effects.js';
 import {calculateCountCorrection} from '../records/stockCounts.js';
+import {MAX_STOCK} from '../schemas/fields.js';
 import {mutationSchema} from '../schemas/mutations.js';
 import {addRowsToLedgers} from './ledgers.js';
 
@@ -33,8 +35,20 @@ function createCorrection({cause, effects, fields}, {now, createId}) {
       giftCardEntries: giftCardEntries.map(createRow),
     },
   });
-  // Only forged rows give a delta beyond the schema's range, and no device could pull it.
+  // Only a forged count gives a delta beyond the schema's range, and no device could pull it.
   return success ? [data] : [];
+}
+
+/** Several forged rows can add up to more than one row may hold, and must still be undone. */
+function splitEffects(effects, maxDelta) {
+  return effects.flatMap(effect => {
+    const size = Math.abs(effect.delta);
+    return Array.from({length: Math.ceil(size / maxDelta)}, (_, index) => ({
+      ...effect,
+      delta:
+        Math.sign(effect.delta) * Math.min(maxDelta, size - index * maxDelta),
+    }));
+  });
 }
 
 function correctOrder(ledger, stamp) {
@@ -43,10 +57,14 @@ function correctOrder(ledger, stamp) {
     return [];
   }
   const events = [...orders, ...settlements, ...refunds, ...trashRecords];
+  const {stockMoves, giftCardEntries} = getMissingOrderEffects(ledger);
   return createCorrection(
     {
       cause: sortChronologically(events).pop(),
-      effects: getMissingOrderEffects(ledger),
+      effects: {
+        stockMoves: splitEffects(stockMoves, MAX_STOCK),
+        giftCardEntries: splitEffects(giftCardEntries, MAX_AMOUNT),
+      },
       fields: {orderId: orders[0].id, reason: 'order_correction'},
     },
     stamp,
