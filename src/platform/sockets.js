@@ -72,9 +72,12 @@ function listen({port}, onSocket) {
       onSocket(socket);
     });
 
-    // The library's own `close` leaves the connections open.
     async function close() {
-      server.close();
+      // The library closes a server that fails, and a second close crashes Android.
+      if (server.listening) {
+        server.close();
+      }
+      // Closing a server leaves its connections open.
       openSockets.forEach(socket => socket.destroy());
     }
 

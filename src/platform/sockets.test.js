@@ -47,13 +47,16 @@ test('a secure socket starts TLS with certificate validation', async () => {
   expect(options).not.toHaveProperty('rejectUnauthorized');
 });
 
-test.each([false, true])('connect rejects on an error (isSecure %s)', async isSecure => {
-  const {promise, id} = startConnecting({isSecure});
+test.each([false, true])(
+  'connect rejects on an error (isSecure %s)',
+  async isSecure => {
+    const {promise, id} = startConnecting({isSecure});
 
-  emitNativeEvent('error', id, {error: 'ECONNREFUSED'});
+    emitNativeEvent('error', id, {error: 'ECONNREFUSED'});
 
-  await expect(promise).rejects.toThrow('ECONNREFUSED');
-});
+    await expect(promise).rejects.toThrow('ECONNREFUSED');
+  },
+);
 
 test('a stalled handshake times out and is destroyed', async () => {
   const {promise, id} = startConnecting({isSecure: true});
@@ -71,7 +74,9 @@ test('received data arrives as bytes', async () => {
 
   emitNativeEvent('data', id, {data: 'MjIw'});
 
-  expect(onData.mock.calls.map(([bytes]) => [...bytes])).toEqual([[50, 50, 48]]);
+  expect(onData.mock.calls.map(([bytes]) => [...bytes])).toEqual([
+    [50, 50, 48],
+  ]);
 });
 
 test('end closes only after its data is written', async () => {
@@ -106,20 +111,41 @@ test('listen rejects when the port is taken', async () => {
   await expect(promise).rejects.toThrow('EADDRINUSE');
 });
 
-test('closing a listener destroys its connections', async () => {
+describe('a listener with one connection', () => {
+  const CONNECTION_ID = 5000;
   const onSocket = jest.fn();
-  const {promise, id} = startListening(onSocket);
-  emitNativeEvent('listening', id, {
-    connection: {localAddress: '0.0.0.0', localPort: 5211},
-  });
-  emitNativeEvent('connection', id, {
-    info: {id: 5000, connection: {remoteAddress: '192.168.1.9'}},
-  });
-  const listener = await promise;
+  let listener;
+  let serverId;
 
-  await listener.close();
+  beforeEach(async () => {
+    const {promise, id} = startListening(onSocket);
+    emitNativeEvent('listening', id, {
+      connection: {localAddress: '0.0.0.0', localPort: 5211},
+    });
+    emitNativeEvent('connection', id, {
+      info: {id: CONNECTION_ID, connection: {remoteAddress: '192.168.1.9'}},
+    });
+    listener = await promise;
+    serverId = id;
+  });
 
-  expect(listener.port).toBe(5211);
-  expect(onSocket.mock.lastCall[0].remoteAddress).toBe('192.168.1.9');
-  expect(nativeSockets.destroy).toHaveBeenCalledWith(5000);
+  test('reports its port and the address of the peer', () => {
+    expect(listener.port).toBe(5211);
+    expect(onSocket.mock.lastCall[0].remoteAddress).toBe('192.168.1.9');
+  });
+
+  test('destroys the connection when it closes', async () => {
+    await listener.close();
+
+    expect(nativeSockets.close).toHaveBeenCalledWith(serverId);
+    expect(nativeSockets.destroy).toHaveBeenCalledWith(CONNECTION_ID);
+  });
+
+  test('closes the native server only once after a failure', async () => {
+    emitNativeEvent('error', serverId, {error: 'Software caused abort'});
+
+    await listener.close();
+
+    expect(nativeSockets.close).toHaveBeenCalledTimes(1);
+  });
 });
