@@ -63,7 +63,7 @@ export function HardwareScanner({children}) {
   const isUncovered = isFocused && !isDialogOpen;
   const [isPaused, setIsPaused] = useState(false);
 
-  // A field that is hidden or removed while it has the focus reports no blur.
+  // A field that is covered while it has the focus may report no blur.
   useEffect(() => setIsPaused(false), [isUncovered]);
 
   return (

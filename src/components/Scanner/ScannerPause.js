@@ -1,4 +1,4 @@
-import {createContext, useCallback, useContext} from 'react';
+import {createContext, useCallback, useContext, useEffect} from 'react';
 import {Keyboard, View} from 'react-native';
 
 /** Holds HardwareScanner's `setIsPaused`; a screen without one has nothing to pause. */
@@ -7,6 +7,8 @@ export const ScannerPauseContext = createContext(() => {});
 /** Wraps a field on a screen with a HardwareScanner, which then leaves the focus to that field. */
 export function ScannerPause(props) {
   const setIsPaused = useContext(ScannerPauseContext);
+  // A field that is removed while it has the focus reports no blur.
+  useEffect(() => () => setIsPaused(false), [setIsPaused]);
   return (
     <View
       onFocus={() => setIsPaused(true)}
