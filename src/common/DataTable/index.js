@@ -94,7 +94,7 @@ export function DataTable({
   return (
     <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
-        <ScrollView horizontal tabIndex={0}>
+        <ScrollView horizontal persistentScrollbar tabIndex={0}>
           <View role="table" aria-label={label}>
             <Table>
               <TableRow

@@ -3,9 +3,11 @@ const SORT_ICON_WIDTH = 18;
 
 /** React Native cannot measure text before it is drawn. This is a wide font's average, per unit of font size. */
 const CHARACTER_WIDTH = 0.58;
+/** A short text of wide letters exceeds the average. */
+const SPARE_LENGTH = 0.7;
 /** Longer text wraps when the table is short of room. */
-const MAX_UNWRAPPED_LENGTH = 13;
-const HEADER_FONT_RATIO = 0.95;
+const MAX_UNWRAPPED_LENGTH = 12;
+const HEADER_FONT_RATIO = 0.9;
 const MAX_PREFERRED_LENGTH = 40;
 
 function getMaxLength(texts) {
@@ -15,7 +17,8 @@ function getMaxLength(texts) {
 /** Returns the width that a column needs for its `label` and cell `texts`, and the one that it would like. */
 export function measureColumn({label, type, isSorted}, texts, fontSize) {
   const getWidth = length =>
-    Math.ceil(length * CHARACTER_WIDTH * fontSize) + 2 * CELL_PADDING;
+    Math.ceil((length + SPARE_LENGTH) * CHARACTER_WIDTH * fontSize) +
+    2 * CELL_PADDING;
   const headerWidth =
     getWidth(HEADER_FONT_RATIO * getMaxLength(label.split(' '))) +
     (isSorted ? SORT_ICON_WIDTH : 0);

@@ -162,7 +162,7 @@ export default {
       documentFailed:
         'The file could not be created. Check that the device has free storage, then try again.',
       tooManyRowsToPrint:
-        'A printout holds up to {limit} rows. Choose a shorter range, or export the report as CSV.',
+        'A printout holds up to {limit} rows. Export a longer list as CSV under Reports, or choose a shorter range.',
     },
   },
   de: {
@@ -329,7 +329,7 @@ export default {
       documentFailed:
         'Die Datei konnte nicht erstellt werden. Prüfen Sie den freien Speicher des Geräts und versuchen Sie es erneut.',
       tooManyRowsToPrint:
-        'Ein Ausdruck fasst bis zu {limit} Zeilen. Wählen Sie einen kürzeren Zeitraum oder exportieren Sie den Bericht als CSV.',
+        'Ein Ausdruck fasst bis zu {limit} Zeilen. Exportieren Sie längere Listen unter „Berichte“ als CSV oder wählen Sie einen kürzeren Zeitraum.',
     },
   },
 };
