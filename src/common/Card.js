@@ -55,6 +55,6 @@ const useStyles = createStyles(({colors}) => ({
     padding: 20,
   },
   divider: {height: 1, backgroundColor: colors.divider},
-  shrinking: {flexShrink: 1},
+  shrinking: {flexShrink: 1, minWidth: 0},
   value: {maxWidth: '70%'},
 }));

@@ -49,15 +49,15 @@ const TOAST_TYPES = {
     isVisible ? <Notice message={text1} {...props} /> : null,
 };
 
-/** On a phone toasts come from the top, clear of the cart bar and of Pay. */
+/** In a narrow window toasts come from the top, clear of the cart bar and of Pay. */
 export function ToastHost() {
   const {top, bottom} = useSafeAreaInsets();
-  const {isPhone} = useLayout();
+  const {isWide} = useLayout();
   return (
     <Toast
       config={TOAST_TYPES}
       type="notice"
-      position={isPhone ? 'top' : 'bottom'}
+      position={isWide ? 'bottom' : 'top'}
       topOffset={top + 12}
       bottomOffset={bottom + 24}
     />
