@@ -7,7 +7,7 @@ import {
 } from '@tillwell/core';
 import axios, {AxiosError} from 'axios';
 
-/** @typedef {keyof import('./apiTypes').operations} OperationName */
+/** @typedef {import('./apiTypes').operations} Operations */
 
 function createReplyError({status, data}) {
   const {success, data: reply} = errorReplySchema.safeParse(data);
@@ -46,7 +46,9 @@ export function createApiClient({adapter}) {
   /**
    * Returns the validated reply, or throws a DomainError with the host's code,
    * `hostTimeout`, `hostUnreachable` or `invalidReply`. `body` may be JSON text.
-   * @param {OperationName} name
+   * @template {keyof Operations} Name
+   * @param {Name} name
+   * @returns {Promise<Operations[Name]['responses'][200]['content']['application/json']>}
    */
   return async function callApi(name, {address, token, params, query, body}) {
     const {method, path, reply} = ENDPOINTS[name];

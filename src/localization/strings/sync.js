@@ -191,7 +191,7 @@ export default {
       serving:
         'Dieses Tablet ist der Server des Geschäfts. Lassen Sie es am Strom und im Netzwerk des Geschäfts, und lassen Sie Tillwell geöffnet.',
       notServing:
-        'Die anderen Kassen erreichen dieses Tablet nicht. Prüfen Sie das Netzwerk oder ändern Sie in den Einstellungen den Port der Adresse.',
+        'Die anderen Kassen erreichen dieses Tablet nicht. Prüfen Sie das Netzwerk oder ändern Sie in den Optionen den Port der Adresse.',
       blocked:
         'Alles ist beim Server angekommen, außer dem, was auf eine Freigabe wartet.',
       synced: 'Alles von dieser Kasse ist beim Server angekommen.',
@@ -200,7 +200,7 @@ export default {
       offline:
         'Der Server ist nicht erreichbar. Verkaufen Sie weiter: Alles wird hier gespeichert und gesendet, sobald er wieder da ist.',
       revoked:
-        'Der Server kennt diese Kasse nicht mehr. Ihre Verkäufe sind hier sicher. Der Inhaber kann sie in den Einstellungen mit einem neuen Code wieder verbinden.',
+        'Der Server kennt diese Kasse nicht mehr. Ihre Verkäufe sind hier sicher. Der Inhaber kann sie in den Optionen mit einem neuen Code wieder verbinden.',
       failed:
         'Der letzte Abgleich wurde nicht fertig und wird gleich wiederholt. Bleibt es dabei, prüfen Sie, ob dieses Gerät und der Server freien Speicher und dieselbe Tillwell-Version haben.',
       managerNeeded:
@@ -237,7 +237,7 @@ export default {
     joinCodeLifetime: 'Der Code gilt einmal, {minutes} Minuten lang.',
     joinTitle: 'Einem Geschäft beitreten',
     joinMessage:
-      'Den Code erhält der Inhaber unter Einstellungen, „Server und Kassen“, „Kasse hinzufügen“. Nach dem Beitritt melden Sie sich mit Ihrer PIN an.',
+      'Den Code erhält der Inhaber unter Optionen, „Server und Kassen“, „Kasse hinzufügen“. Nach dem Beitritt melden Sie sich mit Ihrer PIN an.',
     joinCode: 'Beitrittscode',
     deviceName: 'Name dieser Kasse',
     deviceNameHint: 'Er steht in der Liste der Kassen, etwa „Theke vorn“.',

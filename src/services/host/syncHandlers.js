@@ -15,7 +15,15 @@ import {
 } from 'database/repositories/rejections';
 
 /** Each reads the epoch with its data, since a restore may come between authorization and work. */
-export function createSyncHandlers({database, platform, createId}, services) {
+export function createSyncHandlers(context, services) {
+  const {database, platform, changes, createId} = context;
+
+  // The mail account is in the keychain, which is too slow to read on every poll.
+  let canSendMail = null;
+  changes.subscribe(({origin}) => {
+    canSendMail = origin === 'device' ? null : canSendMail;
+  });
+
   async function storeBatch(transaction, push) {
     const {epoch, storeId} = await getHost(transaction);
     const state = await loadPushState(transaction, getPushLookups(push.batch));
@@ -46,11 +54,12 @@ export function createSyncHandlers({database, platform, createId}, services) {
 
   return {
     async pullMutations({query}) {
-      const canSendMail = await services.mail.canSendMail();
+      canSendMail ??= await services.mail.canSendMail();
+      const mailState = {canSendMail};
       return database.read(async executor => {
         const {epoch, lastRegisterNumber} = await getHost(executor);
         const page = await readPullPage(executor, query);
-        return {epoch, ...page, lastRegisterNumber, canSendMail};
+        return {epoch, ...page, lastRegisterNumber, ...mailState};
       });
     },
 
