@@ -1,6 +1,6 @@
 /* Prints what the import reads from a CSV file, as JSON. */
 import {DomainError} from '@tillwell/core';
-import importingStrings from 'localization/strings/importing';
+import {createLocalizer} from 'localization/createLocalizer';
 import fs from 'node:fs';
 import {formatRowError} from 'services/importing/formatRowError';
 import {IMPORT_KINDS} from 'services/importing/headerNames';
@@ -13,26 +13,18 @@ const EMPTY_ROWS = {
   customers: {name: null, email: null, phone: null},
   suppliers: {name: null, email: null, phone: null},
 };
-const CURRENCY_EXPONENT = 2;
-
-/** The app's localizer cannot be used here: Node's `require` gets no exports from localized-strings. */
-function translate(key, values) {
-  return key
-    .split('.')
-    .reduce((strings, name) => strings[name], {importing: importingStrings.en})
-    .replace(/\{(\w+)\}/g, (placeholder, name) => values[name]);
-}
+const {t, formatError, exponent} = createLocalizer({language: 'en'});
 
 function previewFile(kind, filePath) {
   assertFileSize(fs.statSync(filePath).size);
   const table = readTable(fs.readFileSync(filePath), kind);
   const columns = matchColumns(kind, table.headers);
-  const {rows, errors} = readRows(table, columns, CURRENCY_EXPONENT);
+  const {rows, errors} = readRows(table, columns, exponent);
   return {
     rows: rows.map(({values}) => ({...EMPTY_ROWS[kind], ...values})),
     errors: errors.map(error => ({
       lineNumber: error.lineNumber,
-      message: formatRowError(translate, error),
+      message: formatRowError(t, error),
     })),
   };
 }
@@ -43,9 +35,7 @@ if (IMPORT_KINDS.includes(kind) && filePath) {
     console.log(JSON.stringify(previewFile(kind, filePath), null, 2));
   } catch (error) {
     console.error(
-      error instanceof DomainError
-        ? translate(`importing.errors.${error.code}`)
-        : error.message,
+      error instanceof DomainError ? formatError(error) : error.message,
     );
     process.exitCode = 1;
   }
