@@ -76,7 +76,9 @@ test('a dismissed photo picker returns null', async () => {
 test('taking a photo is refused without camera access', async () => {
   Camera.requestCameraPermission.mockResolvedValue('denied');
 
-  await expect(photoPicker.pickPhoto({source: 'camera'})).rejects.toMatchObject({
-    code: 'photoCameraRefused',
-  });
+  await expect(photoPicker.pickPhoto({source: 'camera'})).rejects.toMatchObject(
+    {
+      code: 'photoCameraRefused',
+    },
+  );
 });

@@ -31,7 +31,9 @@ const insertNote = (executor, text) =>
 test('a committed transaction keeps its rows', async () => {
   await shopDatabase.write(transaction => insertNote(transaction, 'a'));
 
-  expect(await shopDatabase.query('SELECT * FROM notes')).toEqual([{text: 'a'}]);
+  expect(await shopDatabase.query('SELECT * FROM notes')).toEqual([
+    {text: 'a'},
+  ]);
 });
 
 test('a failing statement rolls back the statements before it', async () => {

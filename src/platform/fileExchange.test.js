@@ -23,7 +23,11 @@ jest.mock('@react-native-documents/picker', () => ({
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('react-native-view-shot', () => ({captureRef: jest.fn()}));
 
-const FILE = {path: '/cache/a b', name: 'Beleg #1/2.png', mimeType: 'image/png'};
+const FILE = {
+  path: '/cache/a b',
+  name: 'Beleg #1/2.png',
+  mimeType: 'image/png',
+};
 const NAMED_URI = 'file:///cache/outgoing/Beleg%20%231-2.png';
 
 beforeEach(async () => {
@@ -76,16 +80,19 @@ test('saveFile returns false when the picker is dismissed', async () => {
   expect(await documents.saveFile(FILE)).toBe(false);
 });
 
-test.each([true, false])('shareFile returns the sheet’s success %s', async success => {
-  Share.open.mockResolvedValue({success});
+test.each([true, false])(
+  'shareFile returns the sheet’s success %s',
+  async success => {
+    Share.open.mockResolvedValue({success});
 
-  expect(await share.shareFile(FILE)).toBe(success);
-  expect(Share.open).toHaveBeenLastCalledWith({
-    url: NAMED_URI,
-    type: 'image/png',
-    failOnCancel: false,
-  });
-});
+    expect(await share.shareFile(FILE)).toBe(success);
+    expect(Share.open).toHaveBeenLastCalledWith({
+      url: NAMED_URI,
+      type: 'image/png',
+      failOnCancel: false,
+    });
+  },
+);
 
 test('captureView moves the image into the cache directory', async () => {
   await files.writeFile('/documents/shot.png', 'image');

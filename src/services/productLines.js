@@ -10,12 +10,20 @@ export function createProductLinesSchema(lineSchema) {
     .array(lineSchema)
     .min(1, 'noProductLines')
     .max(MAX_PRODUCT_LINES, 'tooManyProductLines')
-    .refine(lines => new Set(lines.map(line => line.productId)).size === lines.length);
+    .refine(
+      lines => new Set(lines.map(line => line.productId)).size === lines.length,
+    );
 }
 
 /** Adds to each of `lines` its `product`, with the stock at `locationId`. */
 export async function attachProducts(executor, locationId, lines) {
-  const productsById = indexById(await findProductsByIds(executor, locationId, lines.map(line => line.productId)));
+  const productsById = indexById(
+    await findProductsByIds(
+      executor,
+      locationId,
+      lines.map(line => line.productId),
+    ),
+  );
   return lines.map(line => {
     if (!productsById.has(line.productId)) {
       throw new DomainError('notFound', `Unknown productId ${line.productId}`);

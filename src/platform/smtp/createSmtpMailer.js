@@ -50,7 +50,10 @@ async function deliverMessage(session, {account, to, content, timeoutMs}) {
 }
 
 /** Sends mail over implicit TLS, which is all that the device's sockets support. */
-export function createSmtpMailer({sockets, clock, random}, {timeoutMs = REPLY_TIMEOUT_MS} = {}) {
+export function createSmtpMailer(
+  {sockets, clock, random},
+  {timeoutMs = REPLY_TIMEOUT_MS} = {},
+) {
   return {
     /**
      * `account` is `{host, port, username, password, fromAddress, fromName}`, and

@@ -14,10 +14,15 @@ const pem = createLocalhostCertificate();
 const trustingSockets = createNodeSockets({certificateAuthority: pem});
 let server;
 
-function sendMail({account, message, sockets = trustingSockets, timeoutMs} = {}) {
+function sendMail({
+  account,
+  message,
+  sockets = trustingSockets,
+  timeoutMs,
+} = {}) {
   const clock = createFakeClock(Date.UTC(2026, 2, 10, 12));
- const random = {getBytes: randomBytes};
- return createSmtpMailer({sockets, clock, random}, {timeoutMs}).sendMail(
+  const random = {getBytes: randomBytes};
+  return createSmtpMailer({sockets, clock, random}, {timeoutMs}).sendMail(
     {
       host: 'localhost',
       port: server.port,
@@ -31,7 +36,8 @@ function sendMail({account, message, sockets = trustingSockets, timeoutMs} = {})
 }
 
 function createRefusal(responseCode, text) {
-  return (...args) => args.at(-1)(Object.assign(new Error(text), {responseCode}));
+  return (...args) =>
+    args.at(-1)(Object.assign(new Error(text), {responseCode}));
 }
 
 afterEach(() => server.close());
@@ -82,7 +88,9 @@ describe('with a server that accepts mail', () => {
       message: {subject: '漢'.repeat(200), body: '漢'.repeat(10000)},
     });
 
-    const lengths = server.messages[0].raw.split('\r\n').map(line => line.length);
+    const lengths = server.messages[0].raw
+      .split('\r\n')
+      .map(line => line.length);
     expect(Math.max(...lengths)).toBeLessThanOrEqual(100);
   });
 
@@ -175,9 +183,11 @@ test.each(['onConnect', 'onRcptTo', 'onData'])(
   async hook => {
     server = await startSmtpServer(pem, {[hook]: () => {}});
 
-    await expect(sendMail({timeoutMs: SHORT_TIMEOUT_MS})).rejects.toMatchObject({
-      code: 'smtpUnreachable',
-    });
+    await expect(sendMail({timeoutMs: SHORT_TIMEOUT_MS})).rejects.toMatchObject(
+      {
+        code: 'smtpUnreachable',
+      },
+    );
   },
 );
 

@@ -40,7 +40,10 @@ function formatPart(headers, base64) {
 }
 
 function formatAttachment({name, mimeType, contentBase64}) {
-  if (!/^[\w.+-]+\/[\w.+-]+$/.test(mimeType) || /[^A-Za-z\d+/=]/.test(contentBase64)) {
+  if (
+    !/^[\w.+-]+\/[\w.+-]+$/.test(mimeType) ||
+    /[^A-Za-z\d+/=]/.test(contentBase64)
+  ) {
     throw new Error('attachment.mimeType or contentBase64 is malformed');
   }
   return formatPart(
@@ -56,7 +59,15 @@ function formatAttachment({name, mimeType, contentBase64}) {
  * Returns the text of the SMTP data. All of the user's text is encoded, so it
  * can add no header, and no line starts with the dot that would end the data.
  */
-export function buildMimeMessage({id, time, from, to, subject, body, attachment}) {
+export function buildMimeMessage({
+  id,
+  time,
+  from,
+  to,
+  subject,
+  body,
+  attachment,
+}) {
   const date = moment.utc(time).locale('en');
   return [
     `Date: ${date.format('ddd, DD MMM YYYY HH:mm:ss ZZ')}`,

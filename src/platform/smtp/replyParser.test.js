@@ -46,7 +46,9 @@ test('a code without text is a reply', () => {
 });
 
 test('an HTTP response is a protocol error', () => {
-  expect(getOutcome('HTTP/1.1 400 Bad Request\r\n', 99)).toBe(SmtpProtocolError);
+  expect(getOutcome('HTTP/1.1 400 Bad Request\r\n', 99)).toBe(
+    SmtpProtocolError,
+  );
 });
 
 test.each([
@@ -80,7 +82,9 @@ test('corrupt input gives the same replies or a protocol error at any chunk size
       const bytes = Buffer.concat(fragments.map(part => Buffer.from(part)));
       const outcome = getOutcome(bytes, 1000);
 
-      expect(outcome === SmtpProtocolError || Array.isArray(outcome)).toBe(true);
+      expect(outcome === SmtpProtocolError || Array.isArray(outcome)).toBe(
+        true,
+      );
       expect(getOutcome(bytes, 1)).toEqual(outcome);
     }),
     {numRuns: 3000},

@@ -1,4 +1,11 @@
-import {countField, DomainError, idField, parseOrThrow, quantityField, sumBy} from '@tillwell/core';
+import {
+  countField,
+  DomainError,
+  idField,
+  parseOrThrow,
+  quantityField,
+  sumBy,
+} from '@tillwell/core';
 import {getDevice} from 'database/repositories/device';
 import {findProductsByBarcode} from 'database/repositories/products';
 import {z} from 'zod';
@@ -14,7 +21,9 @@ const IN_STORE_PREFIX = '20';
 const RANDOM_DIGIT_COUNT = 10;
 
 const labelRequestSchema = z.object({
-  lines: createProductLinesSchema(z.object({productId: idField, copyCount: quantityField})).refine(
+  lines: createProductLinesSchema(
+    z.object({productId: idField, copyCount: quantityField}),
+  ).refine(
     lines => sumBy(lines, line => line.copyCount) <= MAX_LABEL_COUNT,
     'tooManyLabels',
   ),
@@ -24,9 +33,16 @@ const labelRequestSchema = z.object({
 /** The digits are random, so two offline registers do not generate the same code. */
 async function generateBarcode({transaction, device}, random) {
   for (;;) {
-    const digits = IN_STORE_PREFIX + Array.from(random.getBytes(RANDOM_DIGIT_COUNT), byte => byte % 10).join('');
+    const digits =
+      IN_STORE_PREFIX +
+      Array.from(random.getBytes(RANDOM_DIGIT_COUNT), byte => byte % 10).join(
+        '',
+      );
     const barcode = digits + calculateEanCheckDigit(digits);
-    if ((await findProductsByBarcode(transaction, device.locationId, barcode)).length === 0) {
+    if (
+      (await findProductsByBarcode(transaction, device.locationId, barcode))
+        .length === 0
+    ) {
       return barcode;
     }
   }
@@ -34,7 +50,11 @@ async function generateBarcode({transaction, device}, random) {
 
 function createLabel({name, price, barcode}, {formatMoney}) {
   if (!isEncodableBarcode(barcode)) {
-    throw new DomainError('barcodeNotPrintable', `barcode "${barcode}" is not short printable ASCII`, {name});
+    throw new DomainError(
+      'barcodeNotPrintable',
+      `barcode "${barcode}" is not short printable ASCII`,
+      {name},
+    );
   }
   return {name, barcode, priceText: price === null ? '' : formatMoney(price)};
 }
@@ -43,9 +63,19 @@ export function createLabelsService({database, platform, runAction}, services) {
   /** Gives each product of `lines` that has no barcode an in-store EAN-13. */
   function assignMissingBarcodes(actorId, lines) {
     return runAction({type: 'product', actorId}, async action => {
-      for (const {product} of await attachProducts(action.transaction, action.device.locationId, lines)) {
+      for (const {product} of await attachProducts(
+        action.transaction,
+        action.device.locationId,
+        lines,
+      )) {
         if (!product.barcode) {
-          await action.saveMutation({products: [action.createVersion(product, {barcode: await generateBarcode(action, platform.random)})]});
+          await action.saveMutation({
+            products: [
+              action.createVersion(product, {
+                barcode: await generateBarcode(action, platform.random),
+              }),
+            ],
+          });
         }
       }
     });
@@ -58,14 +88,21 @@ export function createLabelsService({database, platform, runAction}, services) {
       await assignMissingBarcodes(actorId, lines);
       const {store, localizer} = await services.documents.getRenderContext();
       const {locationId} = await getDevice(database);
-      const labels = (await attachProducts(database, locationId, lines)).flatMap(({product, copyCount}) =>
+      const labels = (
+        await attachProducts(database, locationId, lines)
+      ).flatMap(({product, copyCount}) =>
         Array(copyCount).fill(createLabel(product, localizer)),
       );
-      const blanks = Array(skipCount % getLabelsPerSheet(store.paperSize)).fill(null);
+      const blanks = Array(skipCount % getLabelsPerSheet(store.paperSize)).fill(
+        null,
+      );
       return services.documents.saveCacheFile({
         name: `${localizer.t('labels.title')}.pdf`,
         mimeType: PDF_MIME_TYPE,
-        content: await renderLabelSheets(platform, {labels: [...blanks, ...labels], paperSize: store.paperSize}),
+        content: await renderLabelSheets(platform, {
+          labels: [...blanks, ...labels],
+          paperSize: store.paperSize,
+        }),
       });
     },
   };

@@ -12,38 +12,74 @@ const BLACK = rgb(0, 0, 0);
 /** The common address label sheet of each paper size, centred on the page. In millimetres. */
 export const LABEL_LAYOUTS = {
   A4: {columnCount: 3, rowCount: 8, width: 63.5, height: 33.9, columnGap: 2.5},
-  Letter: {columnCount: 3, rowCount: 10, width: 66.7, height: 25.4, columnGap: 3.2},
+  Letter: {
+    columnCount: 3,
+    rowCount: 10,
+    width: 66.7,
+    height: 25.4,
+    columnGap: 3.2,
+  },
 };
 
 export function getLabelsPerSheet(paperSize) {
-  return LABEL_LAYOUTS[paperSize].columnCount * LABEL_LAYOUTS[paperSize].rowCount;
+  return (
+    LABEL_LAYOUTS[paperSize].columnCount * LABEL_LAYOUTS[paperSize].rowCount
+  );
 }
 
 /** Returns the printable box of the label at `index` of a page, in points. */
 function getLabelBox(paperSize, index) {
   const [pageWidth, pageHeight] = PAGE_SIZES[paperSize];
   const {columnCount, rowCount, ...sizes} = LABEL_LAYOUTS[paperSize];
-  const [width, height, columnGap] = [sizes.width, sizes.height, sizes.columnGap].map(size => size * POINTS_PER_MM);
-  const sheetLeft = (pageWidth - columnCount * (width + columnGap) + columnGap) / 2;
+  const [width, height, columnGap] = [
+    sizes.width,
+    sizes.height,
+    sizes.columnGap,
+  ].map(size => size * POINTS_PER_MM);
+  const sheetLeft =
+    (pageWidth - columnCount * (width + columnGap) + columnGap) / 2;
   const sheetTop = (pageHeight + rowCount * height) / 2;
   const left = sheetLeft + (index % columnCount) * (width + columnGap);
   const top = sheetTop - Math.floor(index / columnCount) * height;
-  return {left: left + PADDING, right: left + width - PADDING, top: top - PADDING, bottom: top - height + PADDING};
+  return {
+    left: left + PADDING,
+    right: left + width - PADDING,
+    top: top - PADDING,
+    bottom: top - height + PADDING,
+  };
 }
 
 function drawBars(page, barcode, {left, right, top, bottom}) {
   const {bars, moduleCount} = encodeBarcode(barcode);
-  const moduleWidth = Math.min(MAX_MODULE_WIDTH, (right - left) / (moduleCount + QUIET_ZONE_MODULES));
+  const moduleWidth = Math.min(
+    MAX_MODULE_WIDTH,
+    (right - left) / (moduleCount + QUIET_ZONE_MODULES),
+  );
   const barsLeft = (left + right - moduleCount * moduleWidth) / 2;
   for (const {start, width} of bars) {
-    page.drawRectangle({x: barsLeft + start * moduleWidth, y: bottom, width: width * moduleWidth, height: top - bottom, color: BLACK});
+    page.drawRectangle({
+      x: barsLeft + start * moduleWidth,
+      y: bottom,
+      width: width * moduleWidth,
+      height: top - bottom,
+      color: BLACK,
+    });
   }
 }
 
-function drawLabel(page, {name, priceText, barcode}, box, {regularFont, boldFont}) {
+function drawLabel(
+  page,
+  {name, priceText, barcode},
+  box,
+  {regularFont, boldFont},
+) {
   const x = (box.left + box.right) / 2;
   const drawLine = (text, font, size, y) =>
-    drawText(page, fitText(text, {font, size, maxWidth: box.right - box.left}), {font, size, x, y, align: 'center', color: BLACK});
+    drawText(
+      page,
+      fitText(text, {font, size, maxWidth: box.right - box.left}),
+      {font, size, x, y, align: 'center', color: BLACK},
+    );
   drawLine(name, regularFont, 8.5, box.top - 7);
   drawLine(priceText, boldFont, 14, box.top - 22);
   drawBars(page, barcode, {...box, top: box.top - 27, bottom: box.bottom + 8});
@@ -53,9 +89,15 @@ function drawLabel(page, {name, priceText, barcode}, box, {regularFont, boldFont
 /** Returns the PDF's bytes. `labels` are `{name, priceText, barcode}`, or null for a position to leave blank. */
 export async function renderLabelSheets(platform, {labels, paperSize}) {
   const {pdf, ...fonts} = await createPdf(platform);
-  for (const sheetLabels of splitIntoChunks(labels, getLabelsPerSheet(paperSize))) {
+  for (const sheetLabels of splitIntoChunks(
+    labels,
+    getLabelsPerSheet(paperSize),
+  )) {
     const page = pdf.addPage(PAGE_SIZES[paperSize]);
-    sheetLabels.forEach((label, index) => label && drawLabel(page, label, getLabelBox(paperSize, index), fonts));
+    sheetLabels.forEach(
+      (label, index) =>
+        label && drawLabel(page, label, getLabelBox(paperSize, index), fonts),
+    );
   }
   return pdf.save();
 }

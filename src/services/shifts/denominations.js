@@ -1,4 +1,7 @@
-const ONE_TWO_FIVE_SERIES = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 10000, 20000, 50000, 100000];
+const ONE_TWO_FIVE_SERIES = [
+  1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 10000, 20000, 50000,
+  100000,
+];
 
 /** Coins and notes in minor units. Other currencies get the whole 1-2-5 series. */
 const DENOMINATIONS = {

@@ -1,8 +1,23 @@
-import {assertPermission, DomainError, formatSequenceNumber, hasPermission, parseOrThrow} from '@tillwell/core';
+import {
+  assertPermission,
+  DomainError,
+  formatSequenceNumber,
+  hasPermission,
+  parseOrThrow,
+} from '@tillwell/core';
 import {getDevice, getOpenShiftId} from 'database/repositories/device';
-import {getNextClosingNumber, listShifts, sumShiftRows} from 'database/repositories/shifts';
+import {
+  getNextClosingNumber,
+  listShifts,
+  sumShiftRows,
+} from 'database/repositories/shifts';
 import {findRowById} from 'database/rows';
-import {cashCountSchema, cashMovementSchema, shiftOpeningSchema, sumCashCount} from './schemas';
+import {
+  cashCountSchema,
+  cashMovementSchema,
+  shiftOpeningSchema,
+  sumCashCount,
+} from './schemas';
 import {summarizeShift} from './summary';
 
 async function requireShift(executor, shiftId) {
@@ -17,9 +32,20 @@ async function requireShift(executor, shiftId) {
 async function readShift(executor, shiftId) {
   const shift = await requireShift(executor, shiftId);
   if (!shift.closingId) {
-    return {...shift, closing: null, ...summarizeShift(shift.openingFloat, await sumShiftRows(executor, shift))};
+    return {
+      ...shift,
+      closing: null,
+      ...summarizeShift(
+        shift.openingFloat,
+        await sumShiftRows(executor, shift),
+      ),
+    };
   }
-  const {reportJson, ...closing} = await findRowById(executor, 'shiftClosings', shift.closingId);
+  const {reportJson, ...closing} = await findRowById(
+    executor,
+    'shiftClosings',
+    shift.closingId,
+  );
   const {cashCount, closedByName, ...summary} = JSON.parse(reportJson);
   return {...shift, closing: {...closing, cashCount, closedByName}, ...summary};
 }
@@ -27,17 +53,32 @@ async function readShift(executor, shiftId) {
 async function createClosing(action, shift, values) {
   const {transaction, device, actor} = action;
   const {counts, otherAmount, note} = parseOrThrow(cashCountSchema, values);
-  const summary = summarizeShift(shift.openingFloat, await sumShiftRows(transaction, shift));
-  const cashCount = {counts: counts.filter(({count}) => count > 0), otherAmount};
+  const summary = summarizeShift(
+    shift.openingFloat,
+    await sumShiftRows(transaction, shift),
+  );
+  const cashCount = {
+    counts: counts.filter(({count}) => count > 0),
+    otherAmount,
+  };
   const number = await getNextClosingNumber(transaction, device.registerNumber);
   return action.createDrawerEvent({
     shiftId: shift.id,
     number,
-    printedNumber: formatSequenceNumber({number, registerNumber: device.registerNumber, hasSeveralRegisters: device.mode !== 'standalone' || device.registerNumber > 1}),
+    printedNumber: formatSequenceNumber({
+      number,
+      registerNumber: device.registerNumber,
+      hasSeveralRegisters:
+        device.mode !== 'standalone' || device.registerNumber > 1,
+    }),
     expectedCash: summary.expectedCash,
     countedCash: sumCashCount(cashCount),
     note,
-    reportJson: JSON.stringify({...summary, cashCount, closedByName: actor.name}),
+    reportJson: JSON.stringify({
+      ...summary,
+      cashCount,
+      closedByName: actor.name,
+    }),
   });
 }
 
@@ -50,12 +91,17 @@ export function createShiftsService({database, runAction, authorize}) {
 
   return {
     async getOpenShiftId() {
-      return getOpenShiftId(database, (await getDevice(database)).registerNumber);
+      return getOpenShiftId(
+        database,
+        (await getDevice(database)).registerNumber,
+      );
     },
 
     async listShifts({actorId, offset, limit}) {
       const actor = await authorize(actorId, 'runShift');
-      return hasPermission(actor.role, 'viewReports') ? listShifts(database, {offset, limit}) : listLatestOwnShift();
+      return hasPermission(actor.role, 'viewReports')
+        ? listShifts(database, {offset, limit})
+        : listLatestOwnShift();
     },
 
     async getShift({actorId, shiftId}) {
@@ -64,16 +110,26 @@ export function createShiftsService({database, runAction, authorize}) {
       if (shiftId !== latestShift?.id) {
         assertPermission(actor, 'viewReports');
       }
-      const shift = await database.read(executor => readShift(executor, shiftId));
-      return hasPermission(actor.role, 'viewReports') ? shift : {...shift, takings: null};
+      const shift = await database.read(executor =>
+        readShift(executor, shiftId),
+      );
+      return hasPermission(actor.role, 'viewReports')
+        ? shift
+        : {...shift, takings: null};
     },
 
     openShift: ({actorId, ...values}) =>
       runAction({type: 'shiftOpening', actorId}, async action => {
         if (action.shiftId) {
-          throw new DomainError('shiftStillOpen', `Shift ${action.shiftId} is open`);
+          throw new DomainError(
+            'shiftStillOpen',
+            `Shift ${action.shiftId} is open`,
+          );
         }
-        const shift = action.createEvent({...parseOrThrow(shiftOpeningSchema, values), registerNumber: action.device.registerNumber});
+        const shift = action.createEvent({
+          ...parseOrThrow(shiftOpeningSchema, values),
+          registerNumber: action.device.registerNumber,
+        });
         await action.saveMutation({shifts: [shift]});
         return shift.id;
       }),
@@ -82,10 +138,21 @@ export function createShiftsService({database, runAction, authorize}) {
     moveCash: ({actorId, kind, ...values}) =>
       runAction({type: 'cashMovement', actorId}, async action => {
         if (!action.shiftId) {
-          throw new DomainError('noOpenShift', 'A cash movement needs an open shift');
+          throw new DomainError(
+            'noOpenShift',
+            'A cash movement needs an open shift',
+          );
         }
         const {amount, reason} = parseOrThrow(cashMovementSchema, values);
-        await action.saveMutation({cashMovements: [action.createDrawerEvent({kind, reason, amount: kind === 'pay_in' ? amount : -amount})]});
+        await action.saveMutation({
+          cashMovements: [
+            action.createDrawerEvent({
+              kind,
+              reason,
+              amount: kind === 'pay_in' ? amount : -amount,
+            }),
+          ],
+        });
       }),
 
     /** A manager may also close the shift of a register that was lost or restored. */
@@ -93,12 +160,17 @@ export function createShiftsService({database, runAction, authorize}) {
       runAction({type: 'shiftClosing', actorId}, async action => {
         const shift = await requireShift(action.transaction, shiftId);
         if (shift.closingId) {
-          throw new DomainError('shiftAlreadyClosed', `Shift ${shiftId} is closed`);
+          throw new DomainError(
+            'shiftAlreadyClosed',
+            `Shift ${shiftId} is closed`,
+          );
         }
         if (shiftId !== action.shiftId) {
           assertPermission(action.actor, 'viewReports');
         }
-        await action.saveMutation({shiftClosings: [await createClosing(action, shift, values)]});
+        await action.saveMutation({
+          shiftClosings: [await createClosing(action, shift, values)],
+        });
       }),
   };
 }

@@ -7,8 +7,14 @@ const sumAmounts = rows => sumBy(rows, row => row.amount);
  * where their cash did not simply go back, trashing booked a cash movement.
  */
 export function summarizeShift(openingFloat, {payments, movements, ...sums}) {
-  const sumCash = kind => sumAmounts(payments.filter(payment => payment.method === 'cash' && payment.kind === kind));
-  const sumMovements = kind => sumAmounts(movements.filter(movement => movement.kind === kind));
+  const sumCash = kind =>
+    sumAmounts(
+      payments.filter(
+        payment => payment.method === 'cash' && payment.kind === kind,
+      ),
+    );
+  const sumMovements = kind =>
+    sumAmounts(movements.filter(movement => movement.kind === kind));
 
   const drawer = {
     openingFloat,
@@ -25,7 +31,9 @@ export function summarizeShift(openingFloat, {payments, movements, ...sums}) {
     expectedCash: sumBy(Object.values(drawer), Number),
     takings: {
       ...sums,
-      giftCardTotal: sumAmounts(payments.filter(payment => payment.kind === 'gift_card')),
+      giftCardTotal: sumAmounts(
+        payments.filter(payment => payment.kind === 'gift_card'),
+      ),
       cashRounding: sumBy(payments, payment => payment.rounding),
       tenders: [...groupBy(payments, payment => payment.method)]
         .map(([method, rows]) => ({method, amount: sumAmounts(rows)}))

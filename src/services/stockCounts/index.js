@@ -1,6 +1,16 @@
-import {countField, groupBy, idField, parseOrThrow, sumBy, timestampField} from '@tillwell/core';
+import {
+  countField,
+  groupBy,
+  idField,
+  parseOrThrow,
+  sumBy,
+  timestampField,
+} from '@tillwell/core';
 import {getDevice} from 'database/repositories/device';
-import {findGoodsMovesAfter, listStockCounts} from 'database/repositories/stockDocuments';
+import {
+  findGoodsMovesAfter,
+  listStockCounts,
+} from 'database/repositories/stockDocuments';
 import {findRowById, findRows} from 'database/rows';
 import {z} from 'zod';
 import {attachProducts, createProductLinesSchema} from '../productLines';
@@ -8,7 +18,13 @@ import {createStockSettingMoves} from '../stockSettings';
 
 const stockCountSchema = z.object({
   id: idField,
-  lines: createProductLinesSchema(z.object({productId: idField, countedQuantity: countField, countedAt: timestampField})),
+  lines: createProductLinesSchema(
+    z.object({
+      productId: idField,
+      countedQuantity: countField,
+      countedAt: timestampField,
+    }),
+  ),
 });
 
 /**
@@ -25,18 +41,40 @@ async function compareWithBooks(executor, locationId, countedLines) {
   const movesByProductId = groupBy(moves, move => move.productId);
 
   return lines.map(({product, productId, countedQuantity, countedAt}) => {
-    const laterMoves = (movesByProductId.get(productId) ?? []).filter(move => move.createdAt > countedAt);
+    const laterMoves = (movesByProductId.get(productId) ?? []).filter(
+      move => move.createdAt > countedAt,
+    );
     const movedQuantity = sumBy(laterMoves, move => move.delta);
-    return {productId, nameSnapshot: product.name, unitCost: product.cost, countedQuantity, expectedQuantity: product.stock - movedQuantity, movedQuantity};
+    return {
+      productId,
+      nameSnapshot: product.name,
+      unitCost: product.cost,
+      countedQuantity,
+      expectedQuantity: product.stock - movedQuantity,
+      movedQuantity,
+    };
   });
 }
 
 async function createStockCountRows(action, {id, lines: countedLines}) {
-  const lines = await compareWithBooks(action.transaction, action.device.locationId, countedLines);
-  const currentCounts = lines.map(({productId, countedQuantity, movedQuantity}) => ({productId, countedQuantity: countedQuantity + movedQuantity}));
+  const lines = await compareWithBooks(
+    action.transaction,
+    action.device.locationId,
+    countedLines,
+  );
+  const currentCounts = lines.map(
+    ({productId, countedQuantity, movedQuantity}) => ({
+      productId,
+      countedQuantity: countedQuantity + movedQuantity,
+    }),
+  );
   return {
     stockCounts: [action.createEvent({id})],
-    stockCountLines: lines.map(line => ({...line, id: action.createId(), stockCountId: id})),
+    stockCountLines: lines.map(line => ({
+      ...line,
+      id: action.createId(),
+      stockCountId: id,
+    })),
     stockMoves: await createStockSettingMoves(action, currentCounts, 'count'),
   };
 }
@@ -52,22 +90,33 @@ export function createStockCountsService({database, runAction, authorize}) {
     async getStockCount({actorId, id}) {
       await authorize(actorId, 'manageStock');
       const [stockCount] = await listStockCounts(database, {id});
-      return {...stockCount, lines: await findRows(database, 'stockCountLines', 'stockCountId', [id])};
+      return {
+        ...stockCount,
+        lines: await findRows(database, 'stockCountLines', 'stockCountId', [
+          id,
+        ]),
+      };
     },
 
     async previewStockCount({actorId, ...values}) {
       await authorize(actorId, 'manageStock');
       const {lines} = parseOrThrow(stockCountSchema, values);
       const {locationId} = await getDevice(database);
-      return database.read(executor => compareWithBooks(executor, locationId, lines));
+      return database.read(executor =>
+        compareWithBooks(executor, locationId, lines),
+      );
     },
 
     /** One `id` is applied once. */
     applyStockCount: ({actorId, ...values}) =>
       runAction({type: 'stockCount', actorId}, async action => {
         const stockCount = parseOrThrow(stockCountSchema, values);
-        if (!(await findRowById(action.transaction, 'stockCounts', stockCount.id))) {
-          await action.saveMutation(await createStockCountRows(action, stockCount));
+        if (
+          !(await findRowById(action.transaction, 'stockCounts', stockCount.id))
+        ) {
+          await action.saveMutation(
+            await createStockCountRows(action, stockCount),
+          );
         }
       }),
   };
