@@ -5,7 +5,7 @@ import {ListRow} from 'common/ListRow';
 import {QueryList} from 'common/QueryList';
 import {Row} from 'common/Stack';
 import {RecordEmptyState} from 'components/Records/RecordEmptyState';
-import {useErrorToast} from 'components/Records/useErrorToast';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
 import {useLocalization} from 'localization';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';

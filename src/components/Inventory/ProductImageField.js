@@ -3,7 +3,7 @@ import {useDialogs} from 'common/dialogs/context';
 import {MenuDialog} from 'common/dialogs/MenuDialog';
 import {FieldFrame} from 'common/forms';
 import {Row} from 'common/Stack';
-import {useErrorToast} from 'components/Records/useErrorToast';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {usePlatform} from 'hooks/useServices';
 import {useLocalization} from 'localization';
 import Camera from 'lucide-react-native/icons/camera';

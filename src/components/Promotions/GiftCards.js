@@ -5,7 +5,7 @@ import {Text} from 'common/Text';
 import {LedgerRow} from 'components/Records/LedgerRow';
 import {ListCardBody} from 'components/Records/ListCardBody';
 import {RecordDetail} from 'components/Records/RecordDetail';
-import {useErrorToast} from 'components/Records/useErrorToast';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {
   usePagedServiceQuery,
   useServiceMutation,

@@ -4,7 +4,7 @@ import {useServiceMutation} from 'hooks/useService';
 import {useLocalization} from 'localization';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash-2';
-import {useErrorToast} from './useErrorToast';
+import {useErrorToast} from 'hooks/useErrorToast';
 
 /**
  * Returns the Button props that delete or archive `record` after a confirmation,

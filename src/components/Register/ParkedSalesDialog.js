@@ -6,7 +6,7 @@ import {QueryList} from 'common/QueryList';
 import {Row} from 'common/Stack';
 import {EmptyState} from 'common/States';
 import {Text} from 'common/Text';
-import {useErrorToast} from 'components/Records/useErrorToast';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {useExclusiveCallback} from 'hooks/useExclusiveCallback';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
 import {usePlatform} from 'hooks/useServices';

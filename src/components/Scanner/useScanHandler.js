@@ -3,7 +3,7 @@ import {useDialogs} from 'common/dialogs/context';
 import {MenuDialog} from 'common/dialogs/MenuDialog';
 import {ProductFormDialog} from 'components/Inventory/ProductFormDialog';
 import {useApproval} from 'components/Login/useApproval';
-import {useErrorToast} from 'components/Records/useErrorToast';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {openOverRegister} from 'components/Register/openOverRegister';
 import {useAddProduct} from 'components/Register/useAddProduct';
 import {useServices} from 'hooks/useServices';

@@ -4,7 +4,7 @@ import {ChoiceField, FieldRow, TextField} from 'common/forms';
 import {Text} from 'common/Text';
 import {Touchable} from 'common/Touchable';
 import {SwatchField} from 'components/Records/SwatchField';
-import {useErrorToast} from 'components/Records/useErrorToast';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {useServiceMutation} from 'hooks/useService';
 import {useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';

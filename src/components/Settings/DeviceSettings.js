@@ -1,6 +1,6 @@
 import {Card, Divider} from 'common/Card';
 import {ChoiceField} from 'common/forms';
-import {useErrorToast} from 'components/Records/useErrorToast';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {usePreference} from 'hooks/usePreference';
 import {useLocalization} from 'localization';
 import {LANGUAGE_OPTIONS} from './languageOptions';
