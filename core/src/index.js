@@ -5,6 +5,7 @@ export * from './ids.js';
 export * from './lockout.js';
 export * from './permissions.js';
 export * from './pinHash.js';
+export * from './taskQueue.js';
 export * from './time.js';
 export * from './money/arithmetic.js';
 export * from './money/currencies.js';

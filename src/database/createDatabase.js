@@ -1,3 +1,5 @@
+import {createTaskQueue} from '@tillwell/core';
+
 function createExecutor(execute) {
   return {
     /** Runs one statement and returns its rows. */
@@ -19,15 +21,9 @@ export function createDatabase(connection, notifyChange) {
       params.map(value => (typeof value === 'boolean' ? Number(value) : value)),
     );
   const executor = createExecutor(execute);
-  let queueTail = Promise.resolve();
-
+  const enqueue = createTaskQueue();
   /** Runs `task` with no other statement in between. */
-  function read(task) {
-    const result = queueTail.then(() => task(executor));
-    // The caller receives the rejection; the queue only needs to continue.
-    queueTail = result.catch(() => {});
-    return result;
-  }
+  const read = task => enqueue(() => task(executor));
 
   async function runTransaction(task) {
     let change = null;

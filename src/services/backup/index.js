@@ -1,6 +1,5 @@
-import {DomainError, getLocalDate} from '@tillwell/core';
+import {createTaskQueue, DomainError, getLocalDate} from '@tillwell/core';
 import {getDevice, getStore} from 'database/repositories/device';
-import {createTaskQueue} from '../createTaskQueue';
 import {prepareOutgoingFile, sendFile} from '../outgoingFiles';
 import {createBackupFiles, formatFileTime} from './backupFiles';
 import {BACKUP_MIME_TYPE} from './format';

@@ -1,5 +1,5 @@
+import {createTaskQueue} from '@tillwell/core';
 import {getDevice} from 'database/repositories/device';
-import {createTaskQueue} from '../createTaskQueue';
 
 const DEFAULT_PORT = 8470;
 

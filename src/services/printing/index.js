@@ -1,5 +1,4 @@
-import {DomainError, parseOrThrow} from '@tillwell/core';
-import {createTaskQueue} from '../createTaskQueue';
+import {createTaskQueue, DomainError, parseOrThrow} from '@tillwell/core';
 import {encodeBlocks, encodeDrawerPulse} from './escPos';
 import {printerSchema} from './schemas';
 import {sendBytes} from './sendBytes';

@@ -1,6 +1,6 @@
+import {createTaskQueue} from '@tillwell/core';
 import {getClientState} from 'database/repositories/clientState';
 import {unblockMutations} from 'database/repositories/syncQueue';
-import {createTaskQueue} from '../createTaskQueue';
 import {createDeviceManagement} from './devices';
 import {createHostConnection} from './hostConnection';
 import {createLogin} from './login';

@@ -1,6 +1,5 @@
-import {formatDeviceToken} from '@tillwell/core';
+import {createTaskQueue, formatDeviceToken} from '@tillwell/core';
 import {getDevice} from 'database/repositories/device';
-import {createTaskQueue} from '../createTaskQueue';
 import {createSecret} from '../host/secrets';
 
 const KEYCHAIN_KEY = 'syncTokens';

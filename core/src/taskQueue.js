@@ -3,7 +3,8 @@ export function createTaskQueue() {
   let queueTail = Promise.resolve();
   return function enqueue(task) {
     const result = queueTail.then(task);
-    queueTail = Promise.allSettled([result]);
+    // The caller receives the rejection; the queue only needs to continue.
+    queueTail = result.catch(() => {});
     return result;
   };
 }
