@@ -1,5 +1,7 @@
 import {openShop, VIEWPORTS} from './devices';
 import {createInventoryPage} from './pages/inventoryPage';
+import {createMailPage, TEST_MAIL_ACCOUNT} from './pages/mailPage';
+import {waitForPlatformRecord} from './platformRecords';
 import {
   expectHidden,
   expectText,
@@ -184,17 +186,35 @@ test('categories are reordered, and a deleted one hands its products over', asyn
   );
 });
 
-test('the inventory is printed as a PDF', async () => {
+test('Print says that no printer takes the inventory, and shares its PDF', async () => {
   const {page, shop, inventoryPage} = await openInventory();
   await shop.addProduct({name: 'Tea'});
 
   await inventoryPage.clickButton('Print');
+  await expectText(inventoryPage.dialog, 'No printer is available');
+  await inventoryPage.clickDialogButton('Share');
 
-  await waitForAssertion(async () =>
-    expect(
-      await page.evaluate(
-        () => window.tillwell.services.platform.share.sharedFiles,
-      ),
-    ).toMatchObject([{mimeType: 'application/pdf'}]),
-  );
+  expect(
+    await waitForPlatformRecord(page, 'share', 'sharedFiles'),
+  ).toMatchObject({mimeType: 'application/pdf'});
+});
+
+test('the inventory is emailed as a PDF', async () => {
+  const {page, services, shop, inventoryPage} = await openInventory();
+  await shop.addProduct({name: 'Tea'});
+  await services.mail.saveAccount({
+    actorId: shop.ownerId,
+    values: TEST_MAIL_ACCOUNT,
+  });
+
+  await inventoryPage.clickButton('Email');
+  await createMailPage(page).sendTo('accountant@example.com');
+
+  expect(
+    await waitForPlatformRecord(page, 'mailer', 'sentMessages'),
+  ).toMatchObject({
+    to: 'accountant@example.com',
+    subject: 'Test Shop: Inventory',
+    attachment: {name: 'Inventory-Main-Street.pdf'},
+  });
 });

@@ -1,7 +1,8 @@
 import {openShop} from './devices';
 import {createMailPage, TEST_MAIL_ACCOUNT} from './pages/mailPage';
 import {createReportsPage} from './pages/reportsPage';
-import {expectText, expectVisible, waitForAssertion} from './waitFor';
+import {waitForPlatformRecord} from './platformRecords';
+import {expectText, expectVisible} from './waitFor';
 
 const ORDER_COUNT = 55;
 
@@ -15,17 +16,15 @@ async function openReport(reportId, arrangeShop) {
   return {...device, reports};
 }
 
-/** Returns the text of the first file in `platform[capability][listName]`. */
-function readFirstFile(page, capability, listName) {
-  return waitForAssertion(() =>
-    page.evaluate(
-      names => {
-        const {platform} = window.tillwell.services;
-        const {path} = platform[names.capability][names.listName][0];
-        return platform.files.readBytes(path).then(String);
-      },
-      {capability, listName},
-    ),
+const sellTwoUnits = (shop, product) => shop.sell([{product, qty: 2}]);
+
+/** Returns the text of the first file in `platform[member][recordName]`. */
+async function readFirstFile(page, member, recordName) {
+  const file = await waitForPlatformRecord(page, member, recordName);
+  return page.evaluate(
+    path =>
+      window.tillwell.services.platform.files.readBytes(path).then(String),
+    file.path,
   );
 }
 
@@ -64,32 +63,74 @@ test('the location and the dates filter a report', async () => {
   await expectVisible(page.getByText('Nothing in this period'));
 });
 
-test('a report is printed, exported and emailed', async () => {
-  const {page, services, shop} = await openReport('items', (fixture, product) =>
-    fixture.sell([{product, qty: 2}]),
+test('custom dates filter a report', async () => {
+  const {page, reports} = await openReport('items', sellTwoUnits);
+
+  await reports.selectDates('2020-01-01', '2020-01-31');
+  await expectVisible(page.getByText('Nothing in this period'));
+  const year = new Date().getFullYear();
+  await reports.selectDates(`${year - 1}-01-01`, `${year + 1}-01-01`);
+  await expectText(reports.getFigure('netSales'), '$2.00');
+});
+
+test('a last day before the first day is refused in the dialog', async () => {
+  const {page, reports} = await openReport('items', sellTwoUnits);
+
+  await reports.selectDates('2020-02-01', '2020-01-01');
+
+  await expectText(
+    page.getByRole('dialog'),
+    'The last day cannot be before the first day.',
   );
-  const mail = createMailPage(page);
-  const clickButton = name =>
-    page.getByRole('button', {name, exact: true}).click();
+});
+
+test('the product trend starts with the best seller and follows the picker', async () => {
+  const {reports} = await openReport('productTrend', async (shop, product) => {
+    const jam = await shop.addProduct({name: 'Jam', price: 700});
+    await shop.sell([{product, qty: 2}, {product: jam}]);
+  });
+
+  await expectText(reports.getFigure('netSales'), '$2.00');
+  await reports.selectProduct('Jam');
+  await expectText(reports.getFigure('netSales'), '$7.00');
+});
+
+test('Print offers to share a report as a PDF', async () => {
+  const {page, reports} = await openReport('items', sellTwoUnits);
+
+  await reports.clickButton('Print');
+  await reports.clickButton('Share');
+
+  expect(await readFirstFile(page, 'share', 'sharedFiles')).toMatch(/^%PDF/);
+});
+
+test('a report is exported as CSV', async () => {
+  const {page, reports} = await openReport('items', sellTwoUnits);
+
+  await reports.clickButton('Export CSV');
+
+  expect(await readFirstFile(page, 'documents', 'savedFiles')).toContain(
+    "'=Tea,,,2,0,0.00,2.00",
+  );
+});
+
+test('a report is emailed as a PDF', async () => {
+  const {page, services, shop, reports} = await openReport(
+    'items',
+    sellTwoUnits,
+  );
   await services.mail.saveAccount({
     actorId: shop.ownerId,
     values: TEST_MAIL_ACCOUNT,
   });
 
-  await clickButton('Print');
-  expect(await readFirstFile(page, 'share', 'sharedFiles')).toMatch(/^%PDF/);
-  await clickButton('Export CSV');
-  expect(await readFirstFile(page, 'documents', 'savedFiles')).toContain(
-    "'=Tea,,,2,0,0.00,2.00",
-  );
-  await clickButton('Email');
-  await mail.sendTo('accountant@example.com');
-  await waitForAssertion(async () =>
-    expect(await mail.getSentMessages()).toMatchObject([
-      {
-        subject: 'Test Shop: Items sold',
-        attachment: {mimeType: 'application/pdf'},
-      },
-    ]),
-  );
+  await reports.clickButton('Email');
+  await createMailPage(page).sendTo('accountant@example.com');
+
+  expect(
+    await waitForPlatformRecord(page, 'mailer', 'sentMessages'),
+  ).toMatchObject({
+    subject: 'Test Shop: Items sold',
+    attachment: {mimeType: 'application/pdf'},
+  });
 });

@@ -1,6 +1,7 @@
 import {openShop} from './devices';
 import {createStockToolsPage} from './pages/stockToolsPage';
-import {waitForAssertion} from './waitFor';
+import {waitForPlatformRecord} from './platformRecords';
+import {expectVisible} from './waitFor';
 
 test('an unfinished stock count survives a restart', async () => {
   const {page, shop, restart, signIn} = await openShop();
@@ -24,11 +25,33 @@ test('printing labels shares a PDF', async () => {
     await shop.addProduct({sku: 'TEA'}),
   );
 
-  await waitForAssertion(async () =>
-    expect(
-      await page.evaluate(
-        () => window.tillwell.services.platform.share.sharedFiles,
-      ),
-    ).toMatchObject([{mimeType: 'application/pdf'}]),
-  );
+  expect(
+    await waitForPlatformRecord(page, 'share', 'sharedFiles'),
+  ).toMatchObject({mimeType: 'application/pdf'});
+});
+
+test('a discarded count is left out of the next one', async () => {
+  const {page, shop} = await openShop();
+  const tea = await shop.addProduct({name: 'Tea', stock: 10});
+  const jam = await shop.addProduct({name: 'Jam', stock: 10});
+  const stockToolsPage = createStockToolsPage(page);
+  await stockToolsPage.openCountSheet();
+  await stockToolsPage.typeCount('Tea', '8');
+
+  await stockToolsPage.discardDraft();
+  await expectVisible(page.getByText('Check the shelves against the books'));
+  await stockToolsPage.openCountSheet();
+  await stockToolsPage.addFoundProduct('Jam');
+  await stockToolsPage.applyCount();
+
+  expect([await shop.getStock(tea), await shop.getStock(jam)]).toEqual([10, 1]);
+});
+
+test('receiving a reorder list brings the stock to twice the reorder level', async () => {
+  const {page, shop} = await openShop();
+  const product = await shop.addProduct({stock: 2, reorderLevel: 5});
+
+  await createStockToolsPage(page).receiveReorderList();
+
+  expect(await shop.getStock(product)).toBe(10);
 });

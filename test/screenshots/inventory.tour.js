@@ -1,6 +1,7 @@
 import {setUpShopFixture, createShopFixture} from '../shopFixture';
 import {createRecordSteps, LARGE_AMOUNT, LONG_NAME} from './createRecordSteps';
 import {defineTour} from './defineTour';
+import {failService} from './serviceFaults';
 
 defineTour('inventory', async tour => {
   const {services, t, capture, signInAs, openSection} = tour;
@@ -16,6 +17,8 @@ defineTour('inventory', async tour => {
   await openSection('Inventory');
   await steps.getRow('Almond croissant').waitFor();
   await capture('list');
+  await steps.clickAction('common.email');
+  await steps.captureDialog('email');
   await steps.openRow('Almond croissant');
   await capture('detail');
   await steps.clickAction('common.delete');
@@ -60,7 +63,7 @@ defineTour('inventory', async tour => {
 defineTour(
   'empty',
   async tour => {
-    const {services, t, capture, signInAs, openSection} = tour;
+    const {page, services, t, capture, signInAs, openSection} = tour;
     const steps = createRecordSteps(tour);
     await setUpShopFixture(services);
     await signInAs('owner');
@@ -75,6 +78,11 @@ defineTour(
     await capture('customers');
     await openSection('Promotions');
     await capture('discounts');
+
+    await failService(page, 'products', 'searchProducts');
+    await openSection('Inventory');
+    await steps.search('tea');
+    await capture('inventory-error');
   },
   {name: 'empty'},
 );

@@ -1,10 +1,9 @@
 import {REPORTS} from 'services/reports/definitions';
 import {createReportsPage} from '../browser/pages/reportsPage';
 import {setUpShopFixture} from '../shopFixture';
+import {LARGE_AMOUNT, LONG_NAME} from './createRecordSteps';
 import {defineTour} from './defineTour';
-
-const LONG_NAME =
-  'Hand-thrown stoneware serving platter with ash glaze, 45 cm.';
+import {failService, stallService} from './serviceFaults';
 
 defineTour('reports', async ({page, t, capture, signInAs, clickButton}) => {
   const reportsPage = createReportsPage(page, t);
@@ -31,6 +30,22 @@ defineTour('reports', async ({page, t, capture, signInAs, clickButton}) => {
   await reportsPage.selectGrouping('hour');
   await page.getByRole('img', {name: t('reports.columns.netSales')}).click();
   await capture('sales-hourly');
+
+  await reportsPage.selectDates('2020-02-01', '2020-01-01');
+  await capture('date-range-invalid');
+  await clickButton('common.cancel');
+  await clickButton('common.discard');
+  await reportsPage.selectReport('productTrend');
+  await reportsPage.openProductPicker();
+  await capture('product-picker');
+  await clickButton('common.close');
+
+  await stallService(page, 'reports', 'getReport');
+  await reportsPage.selectReport('tax');
+  await capture('loading');
+  await failService(page, 'reports', 'getReport');
+  await reportsPage.selectReport('staff');
+  await capture('error');
 });
 
 defineTour(
@@ -49,9 +64,16 @@ defineTour(
     await capture('empty');
 
     await shop.sell(
-      [{product: await shop.addProduct({name: LONG_NAME, price: 123456789})}],
+      [
+        {
+          product: await shop.addProduct({
+            name: LONG_NAME,
+            price: LARGE_AMOUNT,
+          }),
+        },
+      ],
       {
-        tenders: [{method: 'card_external', amount: 123456789}],
+        tenders: [{method: 'card_external', amount: LARGE_AMOUNT}],
       },
     );
     for (const reportId of ['profit', 'productTrend']) {

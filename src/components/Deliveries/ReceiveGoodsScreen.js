@@ -1,12 +1,10 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useRoute} from '@react-navigation/native';
 import {amountField, quantityField, sumBy} from '@tillwell/core';
-import {Button} from 'common/Button';
-import {useDialogs} from 'common/dialogs/context';
 import {IntegerField, MoneyField, SelectField, TextField} from 'common/forms';
-import {Screen, ScreenHeader} from 'common/Screen';
 import {Column, Row} from 'common/Stack';
-import {EmptyState, LoadingState} from 'common/States';
+import {EmptyState} from 'common/States';
 import {showToast} from 'common/toasts';
+import {LineDraftScreen, useLineDraft} from 'components/ProductEntry/LineDraft';
 import {EditorLine, LineEditor} from 'components/ProductEntry/LineEditor';
 import {LineList} from 'components/ProductEntry/LineList';
 import {
@@ -17,8 +15,6 @@ import {
 import {ProductEntryBar} from 'components/ProductEntry/ProductEntryBar';
 import {useRecords} from 'hooks/useRecords';
 import {useServiceMutation} from 'hooks/useService';
-import {useServices} from 'hooks/useServices';
-import {useStoredDraft} from 'hooks/useStoredDraft';
 import {useLocalization} from 'localization';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import {StyleSheet} from 'react-native';
@@ -27,7 +23,7 @@ const isQuantityValid = line => quantityField.safeParse(line.qty).success;
 const isCostValid = line => amountField.safeParse(line.unitCost).success;
 
 function DeliveryLine({line, onChange, onRemove}) {
-  const {t} = useLocalization();
+  const {t, currencySymbol} = useLocalization();
   const {name, code, qty, unitCost} = line;
   return (
     <EditorLine name={name} description={code} onRemove={onRemove}>
@@ -43,6 +39,7 @@ function DeliveryLine({line, onChange, onRemove}) {
       <MoneyField
         isLabelHidden
         label={t('deliveries.costOf', {name})}
+        unit={t('deliveries.perUnit', {currencySymbol})}
         value={unitCost}
         error={isCostValid(line) ? undefined : t('errors.invalidAmount')}
         onChange={value => onChange({unitCost: value})}
@@ -80,7 +77,7 @@ function DeliveryFields({draft, onChange}) {
   );
 }
 
-function DeliveryEditor({draft, setDraft, onFinish}) {
+function DeliveryEditor({draft, updateDraft, setLines, closeDraft}) {
   const {t, formatMoney} = useLocalization();
   const {
     mutate: receiveDelivery,
@@ -89,11 +86,9 @@ function DeliveryEditor({draft, setDraft, onFinish}) {
   } = useServiceMutation('deliveries', 'receiveDelivery', {
     onSuccess() {
       showToast(t('deliveries.received'));
-      onFinish();
+      return closeDraft();
     },
   });
-  const setLines = getLines =>
-    setDraft(current => ({...current, lines: getLines(current.lines)}));
   const validLines = draft.lines.filter(
     line => isQuantityValid(line) && isCostValid(line),
   );
@@ -112,10 +107,7 @@ function DeliveryEditor({draft, setDraft, onFinish}) {
     <LineEditor
       toolbar={
         <>
-          <DeliveryFields
-            draft={draft}
-            onChange={changes => setDraft({...draft, ...changes})}
-          />
+          <DeliveryFields draft={draft} onChange={updateDraft} />
           <ProductEntryBar onProduct={addProduct} />
         </>
       }
@@ -160,47 +152,20 @@ function DeliveryEditor({draft, setDraft, onFinish}) {
 /** The `order` param (`supplierId`, `lines`) starts a delivery from a reorder list, unless one is unfinished. */
 export function ReceiveGoodsScreen() {
   const {t} = useLocalization();
-  const navigation = useNavigation();
-  const order = useRoute().params?.order;
-  const {createId} = useServices();
-  const {confirmDiscard} = useDialogs();
-  const {draft, setDraft, clearDraft, isResumed} = useStoredDraft(
-    'delivery',
-    () => ({
-      id: createId(),
-      supplierId: null,
-      reference: '',
-      lines: [],
-      ...order,
-    }),
-  );
-
-  async function finish() {
-    await clearDraft();
-    navigation.goBack();
-  }
+  const lineDraft = useLineDraft('delivery', {
+    supplierId: null,
+    reference: '',
+    ...useRoute().params?.order,
+  });
 
   return (
-    <Screen>
-      <ScreenHeader
-        title={t('deliveries.receiveGoods')}
-        subtitle={isResumed ? t('deliveries.resumed') : undefined}
-        onBack={navigation.goBack}>
-        {draft?.lines.length > 0 && (
-          <Button
-            variant="link"
-            title={t('common.discard')}
-            onPress={async () => (await confirmDiscard()) && finish()}
-          />
-        )}
-      </ScreenHeader>
-      {draft ? (
-        <DeliveryEditor draft={draft} setDraft={setDraft} onFinish={finish} />
-      ) : (
-        <LoadingState />
-      )}
-    </Screen>
+    <LineDraftScreen
+      title={t('deliveries.receiveGoods')}
+      subtitle={lineDraft.isResumed ? t('deliveries.resumed') : undefined}
+      lineDraft={lineDraft}>
+      <DeliveryEditor {...lineDraft} />
+    </LineDraftScreen>
   );
 }
 
-const styles = StyleSheet.create({quantity: {width: 112}, cost: {width: 132}});
+const styles = StyleSheet.create({quantity: {width: 112}, cost: {width: 148}});

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {sumBy} from '@tillwell/core';
+import {quantityField, sumBy} from '@tillwell/core';
 import {IntegerField} from 'common/forms';
 import {ScreenHeader} from 'common/Screen';
 import {DocumentActions} from 'components/Documents/DocumentActions';
@@ -11,6 +11,10 @@ import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useLayout} from 'theme';
+
+/** An empty field or 0 leaves the product out of the order. */
+const isQuantityValid = ({qty}) =>
+  qty === null || qty === 0 || quantityField.safeParse(qty).success;
 
 /** It goes to the supplier, so it holds no stock figures or costs. */
 function createOrderDocument({title, subtitle, lines}, t) {
@@ -25,7 +29,7 @@ function createOrderDocument({title, subtitle, lines}, t) {
 export function ReorderListDetail({list, onBack}) {
   const {t, formatDate, formatMoney} = useLocalization();
   const navigation = useNavigation();
-  const {store, location} = useShop();
+  const {location} = useShop();
   const today = useToday();
   const {isPhone} = useLayout();
   const [typedQuantities, setTypedQuantities] = useState({});
@@ -36,19 +40,17 @@ export function ReorderListDetail({list, onBack}) {
       : line,
   );
   const orderedLines = lines.filter(line => line.qty > 0);
+  const canOrder = orderedLines.length > 0 && lines.every(isQuantityValid);
 
   async function getDocument() {
-    const subtitle = [
-      store.name,
-      location.name,
-      location.address,
-      formatDate(today),
-    ]
+    const subtitle = [location.name, location.address, formatDate(today)]
       .filter(Boolean)
       .join(' · ');
     return createOrderDocument(
       {
-        title: t('deliveries.reorderTitle', {name: supplierName}),
+        title: list.supplierName
+          ? t('deliveries.reorderTitle', {name: list.supplierName})
+          : t('deliveries.reorderList'),
         subtitle,
         lines: orderedLines,
       },
@@ -61,6 +63,7 @@ export function ReorderListDetail({list, onBack}) {
       <ScreenHeader title={supplierName} onBack={onBack}>
         <DocumentActions
           isCompact={isPhone}
+          isDisabled={!canOrder}
           getDocument={getDocument}
           emailTo={list.supplierEmail}
         />
@@ -74,7 +77,7 @@ export function ReorderListDetail({list, onBack}) {
         }}
         action={{
           title: t('deliveries.receiveThese'),
-          isDisabled: orderedLines.length === 0,
+          isDisabled: !canOrder,
           onPress: () =>
             navigation.navigate(ROUTES.ReceiveGoods, {
               order: {supplierId: list.supplierId, lines: orderedLines},
@@ -96,9 +99,9 @@ export function ReorderListDetail({list, onBack}) {
                 unit={t('common.pieces')}
                 value={qty}
                 error={
-                  qty < 0 || Number.isNaN(qty)
-                    ? t('errors.invalidInteger')
-                    : undefined
+                  isQuantityValid({qty})
+                    ? undefined
+                    : t('errors.invalidQuantity')
                 }
                 onChange={value =>
                   setTypedQuantities({...typedQuantities, [productId]: value})

@@ -10,21 +10,22 @@ import {useLocalization} from 'localization';
 import Download from 'lucide-react-native/icons/download';
 import Mail from 'lucide-react-native/icons/mail';
 import Printer from 'lucide-react-native/icons/printer';
-import {useState} from 'react';
 import {exceedsPdfRowLimit} from 'services/documents/tablePdf';
+import {useShareForPrinting} from './useShareForPrinting';
 
 function useDocumentTasks({getDocument, emailTo}) {
   const {t} = useLocalization();
   const {store} = useShop();
   const {documents, platform} = useServices();
   const {openDialog} = useDialogs();
+  const shareForPrinting = useShareForPrinting();
 
   return {
-    // The share sheet is where the system offers its printers.
     async printDocument() {
-      await platform.share.shareFile(
-        await documents.createTablePdf({document: await getDocument()}),
-      );
+      const file = await documents.createTablePdf({
+        document: await getDocument(),
+      });
+      await shareForPrinting(() => platform.share.shareFile(file));
     },
 
     async emailDocument() {
@@ -36,7 +37,7 @@ function useDocumentTasks({getDocument, emailTo}) {
       openDialog(EmailDialog, {
         to: emailTo,
         subject: `${store.name}: ${title}`,
-        body: [t('reports.emailBody', {title}), subtitle]
+        body: [t('documents.emailBody', {title}), subtitle]
           .filter(Boolean)
           .join('\n'),
         createAttachment: () => createFile({document: tableDocument}),
@@ -48,10 +49,37 @@ function useDocumentTasks({getDocument, emailTo}) {
         document: await getDocument(),
       });
       if (await platform.documents.saveFile(file)) {
-        showToast(t('reports.fileSaved', {name: file.name}));
+        showToast(t('documents.fileSaved', {name: file.name}));
       }
     },
   };
+}
+
+function TaskButton({title, task, isCompact, isDisabled, ...buttonProps}) {
+  const {formatError} = useLocalization();
+  const [runTask, isRunning] = useExclusiveCallback(async () => {
+    try {
+      await task();
+    } catch (error) {
+      showToast(formatError(error, 'documentFailed'), {isError: true});
+    }
+  });
+  return isCompact ? (
+    <IconButton
+      label={title}
+      isDisabled={isDisabled || isRunning}
+      onPress={runTask}
+      {...buttonProps}
+    />
+  ) : (
+    <Button
+      title={title}
+      isDisabled={isDisabled}
+      isLoading={isRunning}
+      onPress={runTask}
+      {...buttonProps}
+    />
+  );
 }
 
 /** Print, Email and Export CSV for the table document of the async `getDocument`. `onPrint` replaces the PDF. */
@@ -63,55 +91,32 @@ export function DocumentActions({
   isDisabled,
   onPrint,
 }) {
-  const {t, formatError} = useLocalization();
+  const {t} = useLocalization();
   const tasks = useDocumentTasks({getDocument, emailTo});
-  const [runningTitle, setRunningTitle] = useState(null);
-  const [runTask] = useExclusiveCallback(async ({title, task}) => {
-    setRunningTitle(title);
-    try {
-      await task();
-    } catch (error) {
-      showToast(formatError(error, 'documentFailed'), {isError: true});
-    } finally {
-      setRunningTitle(null);
-    }
-  });
-
-  const actions = [
-    {
-      title: t('common.print'),
-      icon: Printer,
-      task: onPrint ?? tasks.printDocument,
-    },
-    {title: t('common.email'), icon: Mail, task: tasks.emailDocument},
-    hasCsv && {
-      title: t('reports.exportCsv'),
-      icon: Download,
-      task: tasks.exportDocument,
-    },
-  ].filter(Boolean);
+  const buttonProps = {isCompact, isDisabled};
 
   return (
     <Row isWrapping={!isCompact}>
-      {actions.map(action => {
-        const {title, icon} = action;
-        const isRunning = title === runningTitle;
-        const onPress = () => runTask(action);
-        return isCompact ? (
-          <IconButton
-            key={title}
-            label={title}
-            isDisabled={isDisabled || isRunning}
-            {...{icon, onPress}}
-          />
-        ) : (
-          <Button
-            key={title}
-            isLoading={isRunning}
-            {...{title, icon, isDisabled, onPress}}
-          />
-        );
-      })}
+      <TaskButton
+        title={t('common.print')}
+        icon={Printer}
+        task={onPrint ?? tasks.printDocument}
+        {...buttonProps}
+      />
+      <TaskButton
+        title={t('common.email')}
+        icon={Mail}
+        task={tasks.emailDocument}
+        {...buttonProps}
+      />
+      {hasCsv && (
+        <TaskButton
+          title={t('documents.exportCsv')}
+          icon={Download}
+          task={tasks.exportDocument}
+          {...buttonProps}
+        />
+      )}
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {sumBy} from '@tillwell/core';
+import {quantityField, sumBy} from '@tillwell/core';
 import {Card} from 'common/Card';
 import {Screen, ScreenHeader} from 'common/Screen';
 import {Column, Row} from 'common/Stack';
@@ -7,6 +7,7 @@ import {EmptyState, QueryState} from 'common/States';
 import {Stepper} from 'common/Stepper';
 import {Text} from 'common/Text';
 import {IntegerField} from 'common/forms';
+import {useShareForPrinting} from 'components/Documents/useShareForPrinting';
 import {EditorLine, LineEditor} from 'components/ProductEntry/LineEditor';
 import {LineList} from 'components/ProductEntry/LineList';
 import {
@@ -26,6 +27,8 @@ import {StyleSheet} from 'react-native';
 import {getLabelsPerSheet, LABEL_LAYOUTS} from 'services/labels/labelSheet';
 
 const createLine = ({id, name}) => ({productId: id, name});
+const isCopyCountValid = line =>
+  quantityField.safeParse(line.copyCount).success;
 
 function LabelLine({line, onChange, onRemove}) {
   const {t, formatMoney} = useLocalization();
@@ -49,7 +52,7 @@ function LabelLine({line, onChange, onRemove}) {
         label={t('labels.copiesOf', {name})}
         unit={t('common.pieces')}
         value={copyCount}
-        error={copyCount > 0 ? undefined : t('errors.invalidInteger')}
+        error={isCopyCountValid(line) ? undefined : t('errors.invalidQuantity')}
         onChange={value => onChange({copyCount: value})}
         style={styles.copies}
       />
@@ -88,6 +91,7 @@ function SheetOptions({skipCount, onChange}) {
 function LabelsEditor({initialProducts}) {
   const {t, formatNumber} = useLocalization();
   const {share} = usePlatform();
+  const shareForPrinting = useShareForPrinting();
   const [lines, setLines] = useState(() =>
     initialProducts.map(product => ({...createLine(product), copyCount: 1})),
   );
@@ -97,7 +101,7 @@ function LabelsEditor({initialProducts}) {
     isPending,
     error,
   } = useServiceMutation('labels', 'createLabelSheets', {
-    onSuccess: file => share.shareFile(file),
+    onSuccess: file => shareForPrinting(() => share.shareFile(file)),
   });
 
   return (
@@ -125,7 +129,7 @@ function LabelsEditor({initialProducts}) {
         icon: Printer,
         title: t('common.print'),
         isLoading: isPending,
-        isDisabled: lines.length === 0,
+        isDisabled: lines.length === 0 || !lines.every(isCopyCountValid),
         onPress: () => printLabels({lines, skipCount}),
       }}>
       <LineList

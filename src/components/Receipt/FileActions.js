@@ -13,7 +13,7 @@ import {StyleSheet} from 'react-native';
 
 /**
  * Print, Email and Share for the file of async `createFile`. `email` is `{to, subject, body}`.
- * `onPrint(shareFile)` replaces the default, which prints through the share sheet.
+ * Print calls `onPrint(shareFile)`.
  */
 export function FileActions({createFile, email, onPrint}) {
   const {t} = useLocalization();
@@ -30,7 +30,7 @@ export function FileActions({createFile, email, onPrint}) {
     {
       title: t('common.print'),
       icon: Printer,
-      onPress: onPrint ? () => onPrint(shareFile) : shareFile,
+      onPress: () => onPrint(shareFile),
     },
     {
       title: t('common.email'),

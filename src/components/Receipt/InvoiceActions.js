@@ -1,3 +1,4 @@
+import {useShareForPrinting} from 'components/Documents/useShareForPrinting';
 import {useServices} from 'hooks/useServices';
 import {useShop} from 'hooks/useShop';
 import {FileActions} from './FileActions';
@@ -6,9 +7,11 @@ import {FileActions} from './FileActions';
 export function InvoiceActions({orderId, email}) {
   const {invoices} = useServices();
   const {user} = useShop();
+  const shareForPrinting = useShareForPrinting();
   return (
     <FileActions
       email={email}
+      onPrint={shareForPrinting}
       createFile={() => invoices.createInvoiceFile({actorId: user.id, orderId})}
     />
   );

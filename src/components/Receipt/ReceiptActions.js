@@ -1,5 +1,5 @@
-import {useDialogs} from 'common/dialogs/context';
 import {showToast} from 'common/toasts';
+import {useShareForPrinting} from 'components/Documents/useShareForPrinting';
 import {usePreference} from 'hooks/usePreference';
 import {usePlatform} from 'hooks/useServices';
 import {useLocalization} from 'localization';
@@ -11,7 +11,7 @@ import {FileActions} from './FileActions';
 export function ReceiptActions({receipt, previewRef}) {
   const {t} = useLocalization();
   const {viewCapture} = usePlatform();
-  const {confirm} = useDialogs();
+  const shareForPrinting = useShareForPrinting();
   const dispatch = useDispatch();
   const [printer] = usePreference('printer');
   const {title, blocks, fileName, email} = receipt;
@@ -28,15 +28,8 @@ export function ReceiptActions({receipt, previewRef}) {
     if (printer) {
       dispatch(printRequested({title, blocks}));
       showToast(t('receipt.printQueued'));
-      return;
-    }
-    const shouldShare = await confirm({
-      title: t('receipt.noPrinterTitle'),
-      message: t('receipt.noPrinterMessage'),
-      confirmTitle: t('common.share'),
-    });
-    if (shouldShare) {
-      shareImage();
+    } else {
+      await shareForPrinting(shareImage, {isReceipt: true});
     }
   }
 

@@ -7,8 +7,8 @@ import {EditorLine, LineEditor} from 'components/ProductEntry/LineEditor';
 import {LineList} from 'components/ProductEntry/LineList';
 import {
   incrementLine,
-  removeLine,
   updateLine,
+  upsertLine,
 } from 'components/ProductEntry/lines';
 import {ProductEntryBar} from 'components/ProductEntry/ProductEntryBar';
 import {useRecords} from 'hooks/useRecords';
@@ -55,7 +55,7 @@ function CountLine({line, onCount}) {
 }
 
 /** The books' figures stay hidden here, so they do not steer the count. */
-export function CountSheet({lines, setLines, onReview}) {
+export function CountSheet({draft: {lines}, setLines, onReview}) {
   const {t, formatNumber} = useLocalization();
   const {clock} = usePlatform();
   const categories = useRecords('categories');
@@ -68,19 +68,11 @@ export function CountSheet({lines, setLines, onReview}) {
   const countedLineCount = getCountedLines(lines).length;
 
   function setCount(line, countedQuantity) {
-    const changes = {countedQuantity, countedAt: clock.getTime()};
-    setLines(current =>
-      updateLine(
-        linesByProductId.has(line.productId)
-          ? current
-          : [line, ...removeLine(current, line.productId)],
-        line.productId,
-        changes,
-      ),
-    );
+    const countedLine = {...line, countedQuantity, countedAt: clock.getTime()};
+    setLines(current => upsertLine(current, countedLine));
   }
 
-  function countOneMore(product) {
+  function incrementCount(product) {
     const countedAt = clock.getTime();
     setLines(current =>
       updateLine(
@@ -112,7 +104,7 @@ export function CountSheet({lines, setLines, onReview}) {
     <LineEditor
       toolbar={
         <>
-          <ProductEntryBar onProduct={countOneMore} />
+          <ProductEntryBar onProduct={incrementCount} />
           <Tabs
             label={t('stockCounts.title')}
             options={tabs}

@@ -1,18 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
-import {Button} from 'common/Button';
-import {useDialogs} from 'common/dialogs/context';
 import {Screen, ScreenHeader} from 'common/Screen';
-import {LoadingState, QueryState} from 'common/States';
+import {QueryState} from 'common/States';
 import {showToast} from 'common/toasts';
+import {LineDraftScreen, useLineDraft} from 'components/ProductEntry/LineDraft';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
-import {useServices} from 'hooks/useServices';
-import {useStoredDraft} from 'hooks/useStoredDraft';
 import {useLocalization} from 'localization';
 import {useState} from 'react';
 import {CountDifferences} from './CountDifferences';
 import {CountSheet, getCountedLines} from './CountSheet';
 
-function CountReview({draft, onFinish}) {
+function CountReview({draft, closeDraft}) {
   const {t} = useLocalization();
   const stockCount = {id: draft.id, lines: getCountedLines(draft.lines)};
   const query = useServiceQuery(
@@ -28,7 +24,7 @@ function CountReview({draft, onFinish}) {
   } = useServiceMutation('stockCounts', 'applyStockCount', {
     onSuccess() {
       showToast(t('stockCounts.applied'));
-      onFinish();
+      return closeDraft();
     },
   });
   const action = {
@@ -47,19 +43,8 @@ function CountReview({draft, onFinish}) {
 
 export function CountStockScreen() {
   const {t} = useLocalization();
-  const navigation = useNavigation();
-  const {createId} = useServices();
-  const {confirmDiscard} = useDialogs();
-  const {draft, setDraft, clearDraft} = useStoredDraft('stockCount', () => ({
-    id: createId(),
-    lines: [],
-  }));
+  const lineDraft = useLineDraft('stockCount');
   const [isReviewing, setIsReviewing] = useState(false);
-
-  async function finish() {
-    await clearDraft();
-    navigation.goBack();
-  }
 
   if (isReviewing) {
     return (
@@ -69,35 +54,16 @@ export function CountStockScreen() {
           subtitle={t('stockCounts.reviewHint')}
           onBack={() => setIsReviewing(false)}
         />
-        <CountReview draft={draft} onFinish={finish} />
+        <CountReview {...lineDraft} />
       </Screen>
     );
   }
-  const setLines = getLines =>
-    setDraft(current => ({...current, lines: getLines(current.lines)}));
   return (
-    <Screen>
-      <ScreenHeader
-        title={t('stockCounts.countStock')}
-        subtitle={t('stockCounts.sheetHint')}
-        onBack={navigation.goBack}>
-        {draft?.lines.length > 0 && (
-          <Button
-            variant="link"
-            title={t('common.discard')}
-            onPress={async () => (await confirmDiscard()) && finish()}
-          />
-        )}
-      </ScreenHeader>
-      {draft ? (
-        <CountSheet
-          lines={draft.lines}
-          setLines={setLines}
-          onReview={() => setIsReviewing(true)}
-        />
-      ) : (
-        <LoadingState />
-      )}
-    </Screen>
+    <LineDraftScreen
+      title={t('stockCounts.countStock')}
+      subtitle={t('stockCounts.sheetHint')}
+      lineDraft={lineDraft}>
+      <CountSheet {...lineDraft} onReview={() => setIsReviewing(true)} />
+    </LineDraftScreen>
   );
 }

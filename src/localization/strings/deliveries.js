@@ -18,9 +18,11 @@ export default {
     quantity: 'Quantity',
     quantityOf: 'Quantity of {name}',
     costOf: 'Cost of one {name}',
+    perUnit: '{currencySymbol} each',
     totalCost: 'Total cost',
     estimatedCost: 'Estimated cost',
     stockAndLevel: '{stock} in stock · reorder at {reorderLevel}',
+    reorderList: 'Reorder list',
     reorderTitle: 'Order for {name}',
     lowProductCount: {
       one: '{count} product is low',
@@ -57,9 +59,11 @@ export default {
     quantity: 'Menge',
     quantityOf: 'Menge von {name}',
     costOf: 'Einkaufspreis von {name}',
+    perUnit: '{currencySymbol}/Stk.',
     totalCost: 'Einkaufswert',
     estimatedCost: 'Geschätzter Wert',
     stockAndLevel: '{stock} auf Lager · Meldebestand {reorderLevel}',
+    reorderList: 'Bestellliste',
     reorderTitle: 'Bestellung bei {name}',
     lowProductCount: {
       one: '{count} Artikel wird knapp',

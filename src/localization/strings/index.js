@@ -3,6 +3,7 @@ import checkout from './checkout';
 import common from './common';
 import customers from './customers';
 import deliveries from './deliveries';
+import documents from './documents';
 import firstRun from './firstRun';
 import importing from './importing';
 import inventory from './inventory';
@@ -35,6 +36,7 @@ export const FEATURE_STRINGS = {
   common,
   customers,
   deliveries,
+  documents,
   firstRun,
   importing,
   inventory,

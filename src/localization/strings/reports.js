@@ -12,10 +12,6 @@ export default {
       lastMonth: 'Last month',
       thisYear: 'This year',
     },
-    exportCsv: 'Export CSV',
-    fileSaved: 'Saved as {name}',
-    emailBody: 'Attached: {title}',
-    pageNumber: 'Page {page} of {pageCount}',
     titles: {
       overview: 'Overview',
       sales: 'Sales',
@@ -159,10 +155,6 @@ export default {
     errors: {
       rangeTooLong:
         'A report covers up to {count} years. Choose a shorter range.',
-      documentFailed:
-        'The file could not be created. Check that the device has free storage, then try again.',
-      tooManyRowsToPrint:
-        'A printout holds up to {limit} rows. Export a longer list as CSV under Reports, or choose a shorter range.',
     },
   },
   de: {
@@ -178,10 +170,6 @@ export default {
       lastMonth: 'Letzter Monat',
       thisYear: 'Dieses Jahr',
     },
-    exportCsv: 'CSV exportieren',
-    fileSaved: 'Gespeichert als {name}',
-    emailBody: 'Im Anhang: {title}',
-    pageNumber: 'Seite {page} von {pageCount}',
     titles: {
       overview: 'Übersicht',
       sales: 'Umsatz',
@@ -326,10 +314,6 @@ export default {
     errors: {
       rangeTooLong:
         'Ein Bericht umfasst bis zu {count} Jahre. Wählen Sie einen kürzeren Zeitraum.',
-      documentFailed:
-        'Die Datei konnte nicht erstellt werden. Prüfen Sie den freien Speicher des Geräts und versuchen Sie es erneut.',
-      tooManyRowsToPrint:
-        'Ein Ausdruck fasst bis zu {limit} Zeilen. Exportieren Sie längere Listen unter „Berichte“ als CSV oder wählen Sie einen kürzeren Zeitraum.',
     },
   },
 };

@@ -93,6 +93,21 @@ describe('PDF', () => {
     expect(pdf.getPageCount()).toBe(3);
   });
 
+  test('a long table lets the event loop run at least once per page', async () => {
+    const {services} = await createTestShop();
+    let turnCount = 0;
+    const interval = setInterval(() => {
+      turnCount += 1;
+    });
+
+    await services.documents.createTablePdf({
+      document: createDocument(Array(400).fill(ROW)),
+    });
+    clearInterval(interval);
+
+    expect(turnCount).toBeGreaterThanOrEqual(10);
+  });
+
   test('a table over the row limit is refused', async () => {
     const {services} = await createTestShop();
 

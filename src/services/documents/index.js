@@ -18,7 +18,7 @@ function sanitizeFileName(name) {
 /**
  * Turns table documents into files. A document is `{title, subtitle, fileName, sections}`
  * (`fileName` without an extension), and a section `{title, columns, rows, totals}`.
- * The PDF also shows a report's `note`, `figures` and `chart`.
+ * The PDF also shows a report's `note`, `figures` and `chart`, and a row with `isTotal` in bold.
  */
 export function createDocumentsService({platform}, services) {
   async function getRenderContext() {

@@ -23,6 +23,8 @@ export const PDF_COLORS = {
   background: rgb(0.955, 0.955, 0.955),
 };
 
+/** A page is two objects. */
+const OBJECTS_PER_TICK = 4;
 const ELLIPSIS = '…';
 const ALIGNMENT_FACTORS = {left: 0, center: 0.5, right: 1};
 
@@ -73,6 +75,11 @@ export async function createPdf({fonts}) {
     regularFont: await embedFont('Inter-Regular'),
     boldFont: await embedFont('Inter-SemiBold'),
   };
+}
+
+/** Returns the bytes of `pdf`, yielding to the event loop while it compresses the pages. */
+export function savePdf(pdf) {
+  return pdf.save({objectsPerTick: OBJECTS_PER_TICK});
 }
 
 export function measureText(text, {font, size}) {

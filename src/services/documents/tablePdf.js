@@ -1,4 +1,5 @@
 import {DomainError, sumBy} from '@tillwell/core';
+import {yieldToEventLoop} from '../yieldToEventLoop';
 import {formatValue} from './cells';
 import {getMinimumWidth} from './columnWidths';
 import {CHART_HEIGHT, drawChart} from './chartPdf';
@@ -8,83 +9,23 @@ import {
   fitText,
   PAGE_SIZES,
   PDF_COLORS,
+  savePdf,
   wrapText,
 } from './pdf';
-import {fitColumns, measureSection} from './tableLayout';
+import {fitColumns, measureSections} from './tableLayout';
+import {
+  createTablePageWriter,
+  LINE_SPACING,
+  MARGIN,
+  ROW_PADDING,
+} from './tablePageWriter';
 
 export const MAX_PDF_ROWS = 5000;
 
-const MARGIN = 40;
-const FOOTER_HEIGHT = 20;
-const LINE_SPACING = 1.3;
-const ROW_PADDING = 4;
 const SECTION_GAP = 18;
 const FIGURES_HEIGHT = 44;
 /** A section's title stays with its header and first row. */
 const SECTION_START_HEIGHT = 90;
-
-/** Writes from the top of a page downwards, adding pages as they fill. */
-function createPageWriter(pdf, [pageWidth, pageHeight]) {
-  const width = pageWidth - 2 * MARGIN;
-  let page;
-  let top;
-
-  function addPage() {
-    page = pdf.addPage([pageWidth, pageHeight]);
-    top = pageHeight - MARGIN;
-  }
-
-  function writeLines(lines, style, firstTop) {
-    lines.forEach((line, index) =>
-      drawText(page, line, {
-        ...style,
-        y: firstTop - style.size * (1 + index * LINE_SPACING),
-      }),
-    );
-  }
-
-  addPage();
-  return {
-    width,
-    addPage,
-    hasRoom: height => top - height >= MARGIN + FOOTER_HEIGHT,
-    addGap(height) {
-      top -= height;
-    },
-    writeParagraph(text, style) {
-      const lines = wrapText(text, {...style, maxWidth: width});
-      writeLines(lines, {...style, x: MARGIN}, top);
-      top -= lines.length * style.size * LINE_SPACING + ROW_PADDING;
-    },
-    writeRow({cells, height}, background) {
-      if (background) {
-        page.drawRectangle({
-          x: MARGIN,
-          y: top - height,
-          width,
-          height,
-          color: background,
-        });
-      }
-      cells.forEach(({lines, style}) =>
-        writeLines(lines, style, top - ROW_PADDING),
-      );
-      top -= height;
-    },
-    writeBlock(height, drawBlock) {
-      top -= height;
-      drawBlock(page, {x: MARGIN, y: top, width, height});
-    },
-    writeRule() {
-      page.drawLine({
-        start: {x: MARGIN, y: top},
-        end: {x: MARGIN + width, y: top},
-        thickness: 0.7,
-        color: PDF_COLORS.text,
-      });
-    },
-  };
-}
 
 function layOutRow(texts, {columns, size, padding}, font) {
   let left = MARGIN;
@@ -101,7 +42,7 @@ function layOutRow(texts, {columns, size, padding}, font) {
   return {cells, height: lineCount * size * LINE_SPACING + 2 * ROW_PADDING};
 }
 
-function writeSection(writer, section, {regularFont, boldFont}) {
+async function writeSection(writer, section, {boldFont}) {
   const layout = fitColumns(section, writer.width);
   const header = layOutRow(
     layout.columns.map(column => column.label),
@@ -113,11 +54,10 @@ function writeSection(writer, section, {regularFont, boldFont}) {
     writer.writeRow(header);
     writer.writeRule();
   }
-  function ensureRoom(row) {
-    if (!writer.hasRoom(row.height)) {
-      writer.addPage();
-      writeHeader();
-    }
+  async function continueOnNewPage() {
+    await yieldToEventLoop();
+    writer.addPage();
+    writeHeader();
   }
 
   writer.addGap(SECTION_GAP);
@@ -128,14 +68,18 @@ function writeSection(writer, section, {regularFont, boldFont}) {
     writer.writeParagraph(section.title, {font: boldFont, size: 12});
   }
   writeHeader();
-  section.rows.forEach((texts, index) => {
-    const row = layOutRow(texts, layout, regularFont);
-    ensureRoom(row);
+  for (const [index, {texts, font}] of section.rows.entries()) {
+    const row = layOutRow(texts, layout, font);
+    if (!writer.hasRoom(row.height)) {
+      await continueOnNewPage();
+    }
     writer.writeRow(row, index % 2 === 1 && PDF_COLORS.background);
-  });
+  }
   if (section.totals) {
     const row = layOutRow(section.totals, layout, boldFont);
-    ensureRoom(row);
+    if (!writer.hasRoom(row.height)) {
+      await continueOnNewPage();
+    }
     writer.writeRule();
     writer.writeRow(row);
   }
@@ -179,7 +123,7 @@ function writeFooters(pdf, text, {font, t}) {
     });
     drawText(
       page,
-      t('reports.pageNumber', {page: index + 1, pageCount: pages.length}),
+      t('documents.pageNumber', {page: index + 1, pageCount: pages.length}),
       {...style, x: right, align: 'right'},
     );
   });
@@ -204,14 +148,12 @@ export async function renderTablePdf(
     );
   }
   const {pdf, ...fonts} = await createPdf(platform);
-  const measuredSections = sections.map(section =>
-    measureSection(section, localizer, fonts),
-  );
+  const measuredSections = await measureSections(sections, localizer, fonts);
   const [shortSide, longSide] = PAGE_SIZES[store.paperSize];
   const isLandscape = measuredSections.some(
     section => getMinimumWidth(section.columns) > shortSide - 2 * MARGIN,
   );
-  const writer = createPageWriter(
+  const writer = createTablePageWriter(
     pdf,
     isLandscape ? [longSide, shortSide] : [shortSide, longSide],
   );
@@ -235,7 +177,9 @@ export async function renderTablePdf(
       drawChart(page, box, chart, {...fonts, localizer}),
     );
   }
-  measuredSections.forEach(section => writeSection(writer, section, fonts));
+  for (const section of measuredSections) {
+    await writeSection(writer, section, fonts);
+  }
 
   const createdAt = platform.clock.getTime();
   const createdText = localizer.formatMoment({
@@ -246,5 +190,5 @@ export async function renderTablePdf(
     font: fonts.regularFont,
     t: localizer.t,
   });
-  return pdf.save();
+  return savePdf(pdf);
 }

@@ -1,7 +1,14 @@
 import {splitIntoChunks} from '@tillwell/core';
+import {fill, rectangle, rgb, setFillingColor} from 'pdf-lib';
 import {encodeBarcode} from '../barcodes';
-import {createPdf, drawText, fitText, PAGE_SIZES} from '../documents/pdf';
-import {rgb} from 'pdf-lib';
+import {
+  createPdf,
+  drawText,
+  fitText,
+  PAGE_SIZES,
+  savePdf,
+} from '../documents/pdf';
+import {yieldToEventLoop} from '../yieldToEventLoop';
 
 const POINTS_PER_MM = 72 / 25.4;
 const PADDING = 7;
@@ -56,15 +63,19 @@ function drawBars(page, barcode, {left, right, top, bottom}) {
     (right - left) / (moduleCount + QUIET_ZONE_MODULES),
   );
   const barsLeft = (left + right - moduleCount * moduleWidth) / 2;
-  for (const {start, width} of bars) {
-    page.drawRectangle({
-      x: barsLeft + start * moduleWidth,
-      y: bottom,
-      width: width * moduleWidth,
-      height: top - bottom,
-      color: BLACK,
-    });
-  }
+  // One path for all bars: drawRectangle writes a dozen operators for each.
+  page.pushOperators(
+    setFillingColor(BLACK),
+    ...bars.map(({start, width}) =>
+      rectangle(
+        barsLeft + start * moduleWidth,
+        bottom,
+        width * moduleWidth,
+        top - bottom,
+      ),
+    ),
+    fill(),
+  );
 }
 
 function drawLabel(
@@ -98,6 +109,7 @@ export async function renderLabelSheets(platform, {labels, paperSize}) {
       (label, index) =>
         label && drawLabel(page, label, getLabelBox(paperSize, index), fonts),
     );
+    await yieldToEventLoop();
   }
-  return pdf.save();
+  return savePdf(pdf);
 }

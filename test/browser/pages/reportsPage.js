@@ -11,9 +11,12 @@ export function createReportsPage(
     page
       .getByRole('combobox', {name: label, exact: true})
       .selectOption({label: option});
+  const getDateField = key =>
+    page.getByLabel(t(`reports.${key}`), {exact: true});
   const getTable = name => page.getByRole('table', {name, exact: true});
 
   return {
+    clickButton: name => getButton(name).click(),
     getFigure: key => page.getByTestId(`figure-${key}`),
     selectLocation: name => selectOption(t('reports.columns.location'), name),
     selectGrouping: grouping =>
@@ -57,6 +60,24 @@ export function createReportsPage(
       await (hasPicker
         ? selectOption(t('reports.report'), title)
         : getButton(title).click());
+    },
+
+    /** The dates are ISO dates. */
+    async selectDates(startDate, endDate) {
+      await this.openDateRange();
+      await getDateField('firstDay').fill(startDate);
+      await getDateField('lastDay').fill(endDate);
+      await getButton(t('common.apply')).click();
+    },
+
+    openProductPicker: () =>
+      page.getByRole('button', {name: t('reports.chooseProduct')}).click(),
+
+    async selectProduct(name) {
+      const dialog = page.getByRole('dialog');
+      await this.openProductPicker();
+      await dialog.getByRole('textbox').fill(name);
+      await dialog.getByRole('button').filter({hasText: name}).click();
     },
 
     async selectPreset(preset) {

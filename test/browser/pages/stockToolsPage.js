@@ -17,6 +17,11 @@ export function createStockToolsPage(page) {
     await page.keyboard.press('Enter');
   }
 
+  async function addToStock() {
+    await clickButton('Add to stock');
+    await expectVisible(page.getByText('The delivery is in stock'));
+  }
+
   return {
     async receiveGoods({name, sku}, {quantity, unitCost}) {
       await openTool('Deliveries');
@@ -24,8 +29,7 @@ export function createStockToolsPage(page) {
       await scanCode(sku);
       await fillField(`Quantity of ${name}`, quantity);
       await fillField(`Cost of one ${name}`, unitCost);
-      await clickButton('Add to stock');
-      await expectVisible(page.getByText('The delivery is in stock'));
+      await addToStock();
     },
 
     async openCountSheet() {
@@ -34,6 +38,29 @@ export function createStockToolsPage(page) {
     },
 
     typeCount: (name, text) => fillField(`Count of ${name}`, text),
+
+    async discardDraft() {
+      await clickButton('Discard');
+      await page
+        .getByRole('dialog')
+        .getByRole('button', {name: 'Discard'})
+        .click();
+    },
+
+    async addFoundProduct(name) {
+      await clickButton('Find product');
+      await page
+        .getByRole('dialog')
+        .getByRole('button')
+        .filter({hasText: name})
+        .click();
+    },
+
+    async receiveReorderList() {
+      await openTool('Deliveries');
+      await clickButton('Receive these');
+      await addToStock();
+    },
 
     async applyCount() {
       await clickButton('See differences');
@@ -45,6 +72,7 @@ export function createStockToolsPage(page) {
       await openTool('Price labels');
       await scanCode(sku);
       await clickButton('Print');
+      await clickButton('Share');
     },
   };
 }
