@@ -32,13 +32,10 @@ export function splitSearchTerms(query) {
   return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
 
-/** `2-0041` in a shop with several registers, `0041` otherwise. */
-export function formatSequenceNumber({
-  number,
-  registerNumber,
-  hasSeveralRegisters,
-}) {
+/** `2-0041` on a device that is one of several registers, `0041` otherwise. */
+export function formatSequenceNumber(number, {mode, registerNumber}) {
   const paddedNumber = String(number).padStart(4, '0');
+  const hasSeveralRegisters = mode !== 'standalone' || registerNumber > 1;
   return hasSeveralRegisters
     ? `${registerNumber}-${paddedNumber}`
     : paddedNumber;

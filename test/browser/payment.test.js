@@ -53,28 +53,42 @@ test('a double tap on Complete makes one order', async () => {
   expect(await listOrders()).toHaveLength(1);
 });
 
+/** Taps `button` and reads the button `nextTestId` in the frame in which it appears, as that is when a second tap lands. */
+function isNextButtonDisabled(button, nextTestId) {
+  return button.evaluate(
+    (element, testId) =>
+      new Promise(resolve => {
+        new MutationObserver(() => {
+          const nextButton = document.querySelector(`[data-testid=${testId}]`);
+          if (nextButton) {
+            resolve(nextButton.disabled);
+          }
+        }).observe(document.body, {childList: true, subtree: true});
+        element.click();
+      }),
+    nextTestId,
+  );
+}
+
 test('a double tap on Pay does not complete the sale on a phone', async () => {
   const {page, register, payment} = await openRegister({
     viewport: VIEWPORTS.phone,
   });
   await register.addProduct('Tea');
 
-  // The state is read in the frame in which Complete appears, as that is when a second tap lands.
-  const isDisabled = await page.getByTestId('pay').evaluate(
-    payButton =>
-      new Promise(resolve => {
-        new MutationObserver(() => {
-          const button = document.querySelector('[data-testid=complete]');
-          if (button) {
-            resolve(button.disabled);
-          }
-        }).observe(document.body, {childList: true, subtree: true});
-        payButton.click();
-      }),
+  expect(await isNextButtonDisabled(page.getByTestId('pay'), 'complete')).toBe(
+    true,
   );
-
-  expect(isDisabled).toBe(true);
   await payment.complete();
+});
+
+test('a double tap on Complete does not close the receipt', async () => {
+  const {register, payment, receipt} = await openRegister();
+  await register.addProduct('Tea');
+  await register.pay();
+
+  expect(await isNextButtonDisabled(payment.completeButton, 'done')).toBe(true);
+  await receipt.finish();
 });
 
 test('a failed write saves nothing, keeps the cart and its tenders, and can be retried', async () => {

@@ -6,7 +6,7 @@ import {waitForPlatformRecord} from './platformRecords';
 import {expectText} from './waitFor';
 
 /** Opens order 0001 of a customer with an email address. `method` is the fixture's `sell` or `saveInvoice`. */
-async function openCustomerOrder(method) {
+async function openCustomerOrder(method, lineCount = 1) {
   const {page, shop, services} = await openShop();
   await services.mail.saveAccount({
     actorId: shop.ownerId,
@@ -16,7 +16,8 @@ async function openCustomerOrder(method) {
     name: 'Ada',
     email: 'ada@example.com',
   });
-  await shop[method]([{product: await shop.addProduct()}], {customerId});
+  const product = await shop.addProduct();
+  await shop[method](Array(lineCount).fill({product}), {customerId});
   const orders = createOrdersPage(page);
   await orders.open();
   await orders.openOrder('0001');
@@ -55,6 +56,17 @@ test('a receipt is emailed to its customer as an image', async () => {
     'Receipt 0001 from Test Shop',
   ]);
   expect(atob(attachment.contentBase64).slice(1, 4)).toBe('PNG');
+});
+
+test('a receipt of 300 lines is emailed as a PDF', async () => {
+  const view = await openCustomerOrder('sell', 300);
+  await view.orders.resendReceipt();
+  await view.receipt.expectLine('Receipt 0001');
+
+  const {attachment} = await sendEmail(view);
+
+  expect(attachment.name).toBe('Receipt-0001.pdf');
+  expect(atob(attachment.contentBase64).slice(0, 4)).toBe('%PDF');
 });
 
 test('an invoice is emailed to its customer as a PDF', async () => {

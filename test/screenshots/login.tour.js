@@ -37,7 +37,6 @@ defineTour(
     const values = {
       shopName: 'Corner Pantry',
       location: 'Main Street',
-      taxRate: '8',
       ownerName: 'Mara K.',
       pin: '4821',
       pinConfirmation: '4821',
@@ -45,6 +44,7 @@ defineTour(
     for (const [key, text] of Object.entries(values)) {
       await page.getByLabel(t(`firstRun.${key}`), {exact: true}).fill(text);
     }
+    await page.getByLabel(t('settings.taxRate'), {exact: true}).fill('8');
     await clickButton('firstRun.submit');
     await page.getByText(t('register.firstProductTitle')).waitFor();
     await capture('empty-register');

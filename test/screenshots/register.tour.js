@@ -5,6 +5,7 @@ import {defineTour} from './defineTour';
 const LONG_NAME =
   'Aaronsburg hand-thrown stoneware teapot with a bamboo handle';
 const BARCODE = '20000011';
+const SHARED_BARCODE = '20000028';
 
 /** Adds the steps that the tours below share. */
 function createSteps(tour) {
@@ -97,6 +98,12 @@ defineRegisterTour('scanner', 'owner', async steps => {
   await steps.getField('register.price').fill('2');
   await page.keyboard.press('Enter');
   await capture('camera');
+  for (const name of ['Oat milk', LONG_NAME]) {
+    await shop.addProduct({name, barcode: SHARED_BARCODE});
+  }
+  await register.scanWithCamera(SHARED_BARCODE);
+  await capture('chooser');
+  await steps.closeDialog();
 
   await clickButton('common.back');
   await page.evaluate(() => {

@@ -1,4 +1,3 @@
-import {LANGUAGES} from '@tillwell/core';
 import {ChipGroup} from 'common/Chips';
 import {useDialogs} from 'common/dialogs/context';
 import {Icon} from 'common/Icon';
@@ -7,6 +6,7 @@ import {Text} from 'common/Text';
 import {Touchable} from 'common/Touchable';
 import {RestoreDialog} from 'components/Backup/RestoreDialog';
 import {Wordmark} from 'components/Login/Wordmark';
+import {LANGUAGE_OPTIONS} from 'components/Settings/languageOptions';
 import {JoinShopDialog} from 'components/Sync/JoinShopDialog';
 import {usePreference} from 'hooks/usePreference';
 import {useLocalization} from 'localization';
@@ -18,8 +18,6 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {createStyles, RADIUS, useLayout} from 'theme';
 import {SetupForm} from './SetupForm';
 
-/** Each language is named in itself. */
-const LANGUAGE_NAMES = {en: 'English', de: 'Deutsch'};
 const EXISTING_SHOP_OPTIONS = [
   {key: 'join', icon: TabletSmartphone, dialog: JoinShopDialog},
   {key: 'restore', icon: ArchiveRestore, dialog: RestoreDialog},
@@ -64,10 +62,7 @@ function Welcome({style}) {
         <Wordmark />
         <ChipGroup
           label={t('firstRun.language')}
-          options={LANGUAGES.map(value => ({
-            value,
-            label: LANGUAGE_NAMES[value],
-          }))}
+          options={LANGUAGE_OPTIONS}
           value={language}
           onChange={setLanguage}
         />

@@ -1,19 +1,11 @@
 import {setupSchema} from '@tillwell/core';
 import {Button} from 'common/Button';
-import {
-  FieldRow,
-  FormError,
-  FormField,
-  PercentField,
-  SelectField,
-  SwitchField,
-  useSchemaForm,
-} from 'common/forms';
+import {FieldRow, FormError, FormField, useSchemaForm} from 'common/forms';
 import {Column} from 'common/Stack';
 import {Text} from 'common/Text';
+import {TaxFields} from 'components/Settings/TaxFields';
 import {useServiceMutation} from 'hooks/useService';
 import {useLocalization} from 'localization';
-import {getCurrencyOptions} from 'localization/currencies';
 import {useEffect} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useDispatch} from 'react-redux';
@@ -71,7 +63,7 @@ function useSetupForm() {
 }
 
 function ShopFields({form}) {
-  const {t, language} = useLocalization();
+  const {t} = useLocalization();
   return (
     <>
       <FieldRow>
@@ -83,28 +75,9 @@ function ShopFields({form}) {
           placeholder={t('firstRun.locationPlaceholder')}
         />
       </FieldRow>
-      <FieldRow>
-        <FormField
-          form={form}
-          name="currency"
-          component={SelectField}
-          label={t('firstRun.currency')}
-          options={getCurrencyOptions(language)}
-        />
-        <FormField
-          form={form}
-          name="taxRate"
-          component={PercentField}
-          label={t('firstRun.taxRate')}
-          placeholder={t('firstRun.taxRatePlaceholder')}
-        />
-      </FieldRow>
-      <FormField
+      <TaxFields
         form={form}
-        name="isTaxInclusive"
-        component={SwitchField}
-        label={t('firstRun.taxInclusive')}
-        hint={t('firstRun.taxInclusiveHint')}
+        taxRateProps={{placeholder: t('firstRun.taxRatePlaceholder')}}
       />
     </>
   );

@@ -11,6 +11,7 @@ import {Text} from 'common/Text';
 import {showToast} from 'common/toasts';
 import {ScanDialog} from 'components/Scanner/ScanDialog';
 import {useDebouncedValue} from 'hooks/useDebouncedValue';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {usePagedServiceQuery} from 'hooks/useService';
 import {useServices} from 'hooks/useServices';
 import {useToday} from 'hooks/useShop';
@@ -43,7 +44,8 @@ function DayHeading({date}) {
 }
 
 function ScanReceiptButton({onSelect}) {
-  const {t, formatError} = useLocalization();
+  const {t} = useLocalization();
+  const showError = useErrorToast();
   const {orders} = useServices();
   const {openDialog} = useDialogs();
 
@@ -61,11 +63,7 @@ function ScanReceiptButton({onSelect}) {
     <IconButton
       icon={ScanBarcode}
       label={t('orders.scanReceipt')}
-      onPress={() =>
-        scanReceipt().catch(error =>
-          showToast(formatError(error), {isError: true}),
-        )
-      }
+      onPress={() => scanReceipt().catch(showError)}
     />
   );
 }

@@ -6,23 +6,20 @@ import {useLocalization} from 'localization';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import {View} from 'react-native';
+import {getPaymentLabel} from 'services/orders/amountRows';
 import {removeTender, selectMethod} from 'store/cart/paymentDraft';
 import {createStyles, RADIUS} from 'theme';
 import {METHOD_ICONS} from './methodIcons';
-
-const VISIBLE_CODE_LENGTH = 4;
 
 function TenderRow({
   tender: {method, amount, code, balance},
   isRefund,
   onRemove,
 }) {
-  const {t, formatMoney} = useLocalization();
+  const localizer = useLocalization();
+  const {t, formatMoney} = localizer;
   const styles = useStyles();
-  const methodName = t(`common.methods.${method}`);
-  const name = code
-    ? `${methodName} ···${code.slice(-VISIBLE_CODE_LENGTH)}`
-    : methodName;
+  const name = getPaymentLabel(localizer, {method, giftCardCode: code});
   return (
     <Row gap={0} testID="tender" style={styles.tender}>
       <View style={styles.icon}>

@@ -1,3 +1,4 @@
+import {FlashList} from '@shopify/flash-list';
 import {Barcode} from 'common/Barcode';
 import {Column, Row} from 'common/Stack';
 import {Text} from 'common/Text';
@@ -5,6 +6,7 @@ import {View} from 'react-native';
 import {createStyles} from 'theme';
 
 const PAPER_WIDTH = 380;
+const PAPER_PADDING = {paddingHorizontal: 24, paddingVertical: 28};
 
 function getTextProps({isBold, isLarge}) {
   return {
@@ -63,15 +65,39 @@ const BLOCK_COMPONENTS = {
   barcode: BarcodeBlock,
 };
 
+function ReceiptBlock({block}) {
+  const Block = BLOCK_COMPONENTS[block.type];
+  return <Block block={block} />;
+}
+
 /** Draws a receipt's `blocks` on paper. `ref` is the view to capture as an image. */
 export function ReceiptPreview({blocks, ref}) {
   const styles = useStyles();
   return (
-    <View ref={ref} collapsable={false} testID="receipt" style={styles.paper}>
-      {blocks.map((block, index) => {
-        const Block = BLOCK_COMPONENTS[block.type];
-        return <Block key={index} block={block} />;
-      })}
+    <View
+      ref={ref}
+      collapsable={false}
+      testID="receipt"
+      style={[styles.paper, styles.content]}>
+      {blocks.map((block, index) => (
+        <ReceiptBlock key={index} block={block} />
+      ))}
+    </View>
+  );
+}
+
+/** Scrolls by itself and draws only the visible `blocks`, so it cannot be captured. */
+export function LongReceiptPreview({blocks}) {
+  const styles = useStyles();
+  return (
+    <View testID="receipt" style={[styles.paper, styles.longPaper]}>
+      <FlashList
+        data={blocks}
+        tabIndex={0}
+        getItemType={block => block.type}
+        renderItem={({item}) => <ReceiptBlock block={item} />}
+        contentContainerStyle={styles.longContent}
+      />
     </View>
   );
 }
@@ -81,13 +107,13 @@ const useStyles = createStyles(({colors}) => ({
     width: '100%',
     maxWidth: PAPER_WIDTH,
     alignSelf: 'center',
-    gap: 2,
-    paddingHorizontal: 24,
-    paddingVertical: 28,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
+  content: {gap: 2, ...PAPER_PADDING},
+  longPaper: {flex: 1},
+  longContent: PAPER_PADDING,
   left: {flex: 1},
   divider: {height: 1, marginVertical: 10, overflow: 'hidden'},
   dashes: {

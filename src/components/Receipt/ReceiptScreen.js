@@ -3,6 +3,7 @@ import {PanelLayout} from 'common/PanelLayout';
 import {Screen, ScreenBody, ScreenHeader} from 'common/Screen';
 import {QueryState} from 'common/States';
 import {PrinterStatus} from 'components/Printers/PrinterStatus';
+import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
 import {useServiceQuery} from 'hooks/useService';
 import {useLocalization} from 'localization';
 import {ROUTES} from 'navigation/routes';
@@ -11,9 +12,25 @@ import {useLayout} from 'theme';
 import {InvoiceActions} from './InvoiceActions';
 import {ReceiptActions} from './ReceiptActions';
 import {CashDue, ReceiptOutcome} from './ReceiptOutcome';
-import {ReceiptPreview} from './ReceiptPreview';
+import {LongReceiptPreview, ReceiptPreview} from './ReceiptPreview';
 
-function ReceiptContent({receipt, orderId, isNewSale, onDone}) {
+/** After a payment it lies where Complete was, and a second tap must not hide the change. */
+function DoneButton({isNewSale, onPress}) {
+  const {t} = useLocalization();
+  const isGuarded = useDoubleTapGuard() && isNewSale;
+  return (
+    <Button
+      isLarge
+      variant="primary"
+      testID="done"
+      title={t('common.done')}
+      isDisabled={isGuarded}
+      onPress={onPress}
+    />
+  );
+}
+
+function ReceiptContent({receipt, orderId, refundId, isNewSale, onDone}) {
   const {t} = useLocalization();
   const {isWide} = useLayout();
   const previewRef = useRef(null);
@@ -25,14 +42,9 @@ function ReceiptContent({receipt, orderId, isNewSale, onDone}) {
       {receipt.kind === 'invoice' ? (
         <InvoiceActions orderId={orderId} email={receipt.email} />
       ) : (
-        <ReceiptActions receipt={receipt} previewRef={previewRef} />
+        <ReceiptActions {...{receipt, orderId, refundId, previewRef}} />
       )}
-      <Button
-        isLarge
-        variant="primary"
-        title={t('common.done')}
-        onPress={onDone}
-      />
+      <DoneButton isNewSale={isNewSale} onPress={onDone} />
     </>
   );
 
@@ -47,15 +59,20 @@ function ReceiptContent({receipt, orderId, isNewSale, onDone}) {
         onBack={isNewSale ? undefined : onDone}>
         <PrinterStatus />
       </ScreenHeader>
-      <ScreenBody>
-        <ReceiptPreview ref={previewRef} blocks={receipt.blocks} />
-      </ScreenBody>
+      {receipt.isLong ? (
+        <LongReceiptPreview blocks={receipt.blocks} />
+      ) : (
+        <ScreenBody>
+          <ReceiptPreview ref={previewRef} blocks={receipt.blocks} />
+        </ScreenBody>
+      )}
     </PanelLayout>
   );
 }
 
 /** `isNewSale` marks a payment or refund that was just made, whose change is still owed. */
 export function ReceiptScreen({navigation, route}) {
+  const {t} = useLocalization();
   const {orderId, refundId, isNewSale = false} = route.params;
   const query = useServiceQuery('receipts', 'getReceipt', {orderId, refundId});
 
@@ -70,10 +87,13 @@ export function ReceiptScreen({navigation, route}) {
 
   return (
     <Screen>
+      {query.isError && (
+        <ScreenHeader title={t('receipt.screenTitle')} onBack={closeReceipt} />
+      )}
       <QueryState query={query}>
         {receipt => (
           <ReceiptContent
-            {...{receipt, orderId, isNewSale}}
+            {...{receipt, orderId, refundId, isNewSale}}
             onDone={closeReceipt}
           />
         )}

@@ -22,6 +22,10 @@ import {useRefundDraft} from './useRefundDraft';
 
 const refundSchema = z.object({reason: shortTextField});
 
+function getTitleKey(isExchange) {
+  return `orders.refundForm.${isExchange ? 'exchangeTitle' : 'refundTitle'}`;
+}
+
 function RefundForm({order, isExchange, navigation}) {
   const {t} = useLocalization();
   const {gutter} = useLayout();
@@ -78,11 +82,7 @@ function RefundForm({order, isExchange, navigation}) {
         />
       }>
       <ScreenHeader
-        title={t(
-          isExchange
-            ? 'orders.refundForm.exchangeTitle'
-            : 'orders.refundForm.refundTitle',
-        )}
+        title={t(getTitleKey(isExchange))}
         subtitle={t('orders.orderTitle', {number: printedNumber})}
         onBack={navigation.goBack}>
         <Button
@@ -112,10 +112,17 @@ function RefundForm({order, isExchange, navigation}) {
 
 /** Chooses the returned items of an order, then refunds them or, with `isExchange`, takes them to the Register. */
 export function RefundScreen({navigation, route}) {
+  const {t} = useLocalization();
   const {orderId, isExchange = false} = route.params;
   const query = useServiceQuery('orders', 'getOrder', {orderId});
   return (
     <Screen>
+      {query.isError && (
+        <ScreenHeader
+          title={t(getTitleKey(isExchange))}
+          onBack={navigation.goBack}
+        />
+      )}
       <QueryState query={query}>
         {order => <RefundForm {...{order, isExchange, navigation}} />}
       </QueryState>

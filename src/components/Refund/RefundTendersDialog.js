@@ -3,8 +3,8 @@ import {Button} from 'common/Button';
 import {ValueRow} from 'common/Card';
 import {useDialogs} from 'common/dialogs/context';
 import {FormDialog, FormField, MoneyField, useSchemaForm} from 'common/forms';
-import {showToast} from 'common/toasts';
 import {ScanDialog} from 'components/Scanner/ScanDialog';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {useServices} from 'hooks/useServices';
 import {useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
@@ -50,10 +50,11 @@ function createTenderRows(tenders, payments) {
 /** Lets the manager change or split `tenders`; closes with tenders that sum to `total`. */
 export function RefundTendersDialog({total, tenders, payments, onClose}) {
   const localizer = useLocalization();
-  const {t, formatError, formatMoney} = localizer;
+  const {t, formatMoney} = localizer;
   const {giftCards} = useServices();
   const {user} = useShop();
   const {openDialog} = useDialogs();
+  const showError = useErrorToast();
   const form = useSchemaForm({
     schema: splitSchema,
     defaultValues: {tenders: createTenderRows(tenders, payments)},
@@ -137,11 +138,7 @@ export function RefundTendersDialog({total, tenders, payments, onClose}) {
       <Button
         icon={Gift}
         title={t('orders.refundForm.addGiftCard')}
-        onPress={() =>
-          addGiftCard().catch(error =>
-            showToast(formatError(error), {isError: true}),
-          )
-        }
+        onPress={() => addGiftCard().catch(showError)}
       />
     </FormDialog>
   );

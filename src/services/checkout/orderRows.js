@@ -92,17 +92,11 @@ async function assertDiscountsApproved({transaction, store, actor}, cart) {
 }
 
 async function getNumberFields({transaction, device}) {
-  const {registerNumber, mode} = device;
   const number = await getNextOrderNumber(transaction, device);
-  const hasSeveralRegisters = mode !== 'standalone' || registerNumber > 1;
   return {
-    registerNumber,
+    registerNumber: device.registerNumber,
     number,
-    printedNumber: formatSequenceNumber({
-      number,
-      registerNumber,
-      hasSeveralRegisters,
-    }),
+    printedNumber: formatSequenceNumber(number, device),
   };
 }
 

@@ -15,7 +15,7 @@ import {
   writeTerms,
   writeTotals,
 } from './invoiceSections';
-import {createPageWriter, PAGE_MARGIN} from './pageWriter';
+import {createPageWriter, PAGE_MARGIN} from '../documents/pageWriter';
 
 const FOOTER_FONT_SIZE = 8;
 const PAGE_NUMBER_WIDTH = 100;

@@ -14,6 +14,9 @@ import {
   DIVIDER,
 } from './blocks';
 
+/** At three pixels per point this is an image of about 7,000 pixels, or 30 MB while it is captured. */
+const MAX_IMAGE_BLOCK_COUNT = 100;
+
 /*
  * Each `describe` function returns one kind of receipt: the `event` that it
  * records, its `total` and `payments`, and its `sections` of blocks.
@@ -165,6 +168,7 @@ export function createReceipt({store, order, refund}) {
     kind,
     title,
     blocks,
+    isLong: blocks.length > MAX_IMAGE_BLOCK_COUNT,
     total,
     payments,
     change: calculateChange(payments),

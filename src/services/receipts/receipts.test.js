@@ -1,6 +1,7 @@
 import {createTestShop} from 'test/createTestShop';
 import {exchangeFirstLine} from 'test/exchangeFixture';
 import {payCash, payGiftCard} from 'test/shopFixture';
+import * as pdfModule from '../documents/pdf';
 import {createSampleReceipt} from './sampleReceipt';
 
 /** Returns the text of each block, with a row as `left | right`. */
@@ -122,6 +123,55 @@ test('product edits, tax settings and refunds leave a receipt unchanged', async 
   await shop.refundLine(orderId);
 
   expect(await getReceiptLines(shop, orderId)).toEqual(originalLines);
+});
+
+test('a changed discount leaves the promo code amount of a receipt unchanged', async () => {
+  const shop = await createTestShop();
+  const promoCode = await shop.addPromoCode({code: 'TEN'});
+  const orderId = await sellOne(shop, 1000, {promoCodeId: promoCode.id});
+
+  await shop.services.records.saveRecord({
+    actorId: shop.ownerId,
+    table: 'discounts',
+    id: promoCode.discountId,
+    values: {value: 50},
+  });
+
+  expect(await getReceiptLines(shop, orderId)).toContain(
+    'Promo code TEN | -$1.00',
+  );
+});
+
+test('a reprint names an archived cashier and customer', async () => {
+  const shop = await createTestShop();
+  const cashierId = await shop.addUser('cashier');
+  const {id: customerId} = await shop.addRecord('customers', {name: 'Ada'});
+  const orderId = await sellOne(shop, 1000, {actorId: cashierId, customerId});
+
+  const {removeRecord} = shop.services.records;
+  await removeRecord({actorId: shop.ownerId, table: 'users', id: cashierId});
+  await removeRecord({
+    actorId: shop.ownerId,
+    table: 'customers',
+    id: customerId,
+  });
+
+  expect(await getReceiptLines(shop, orderId)).toEqual(
+    expect.arrayContaining(['Served by Casey', 'Customer: Ada']),
+  );
+});
+
+test('the PDF of a long receipt holds every line and the total', async () => {
+  const shop = await createTestShop();
+  const product = await shop.addProduct({name: 'Lamp', price: 100});
+  const orderId = await shop.sell(Array(300).fill({product}));
+  const drawText = jest.spyOn(pdfModule, 'drawText');
+
+  await shop.services.receipts.createReceiptPdf({orderId});
+
+  const texts = drawText.mock.calls.map(([, text]) => text);
+  expect(texts.filter(text => text === 'Lamp')).toHaveLength(300);
+  expect(texts).toContain('$300.00');
 });
 
 describe('in a shop without tax', () => {

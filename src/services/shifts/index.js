@@ -65,12 +65,7 @@ async function createClosing(action, shift, values) {
   return action.createDrawerEvent({
     shiftId: shift.id,
     number,
-    printedNumber: formatSequenceNumber({
-      number,
-      registerNumber: device.registerNumber,
-      hasSeveralRegisters:
-        device.mode !== 'standalone' || device.registerNumber > 1,
-    }),
+    printedNumber: formatSequenceNumber(number, device),
     expectedCash: summary.expectedCash,
     countedCash: sumCashCount(cashCount),
     note,

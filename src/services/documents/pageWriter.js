@@ -1,9 +1,12 @@
-import {drawText, PDF_COLORS, wrapText} from '../documents/pdf';
+import {drawBarcode} from './barcodePdf';
+import {drawText, PDF_COLORS, wrapText} from './pdf';
 
 export const PAGE_MARGIN = 50;
 const FOOTER_HEIGHT = 24;
 const LINE_SPACING = 1.5;
 const DEFAULT_FONT_SIZE = 9.5;
+const BARCODE_HEIGHT = 36;
+const BARCODE_MARGIN = 10;
 
 /**
  * Writes rows down the pages of `pdf` and starts a page where one is full.
@@ -36,7 +39,7 @@ export function createPageWriter({pdf, regularFont, boldFont}, pageSize) {
     color,
   }) {
     const font = isBold ? boldFont : regularFont;
-    const x = getX(align === 'right' ? left + width : left);
+    const x = getX(left + ({center: width / 2, right: width}[align] ?? 0));
     return {
       lines: wrapText(text, {font, size, maxWidth: width * contentWidth}),
       style: {font, size, x, align, color},
@@ -82,6 +85,12 @@ export function createPageWriter({pdf, regularFont, boldFont}, pageSize) {
         color,
       });
       y -= padding;
+    },
+    writeBarcode(value) {
+      reserveHeight(BARCODE_MARGIN + BARCODE_HEIGHT);
+      const top = y - BARCODE_MARGIN;
+      y = top - BARCODE_HEIGHT;
+      drawBarcode(page, value, {left: getX(0), right: getX(1), top, bottom: y});
     },
     /** `writeHeader` runs at the top of each later page, until it is replaced. */
     setPageHeader(writeHeader) {
