@@ -94,7 +94,11 @@ export function DataTable({
   return (
     <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
-        <ScrollView horizontal persistentScrollbar tabIndex={0}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          horizontal
+          persistentScrollbar
+          tabIndex={0}>
           <View role="table" aria-label={label}>
             <Table>
               <TableRow

@@ -47,7 +47,10 @@ export function Dialog({
       style={
         isPhone
           ? [styles.sheetFrame, {marginTop: insets.top + 12}]
-          : styles.cardFrame
+          : [
+              styles.cardFrame,
+              {paddingTop: insets.top, paddingBottom: insets.bottom},
+            ]
       }>
       <View
         role="dialog"

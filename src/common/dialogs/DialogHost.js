@@ -33,20 +33,27 @@ function createDialogControls(setDialogs) {
   };
 }
 
-/** Renders every open dialog over `children`. Screen readers reach only the top one. */
+/**
+ * Renders every open dialog over `children`. Screen readers reach only the top one.
+ * Without `collapsable`, toggling `aria-hidden` would remount the native views inside.
+ */
 export function DialogHost({children}) {
   const [dialogs, setDialogs] = useState([]);
   const controls = useMemo(() => createDialogControls(setDialogs), []);
   return (
     <DialogContext value={controls}>
       <OpenDialogCountContext value={dialogs.length}>
-        <View style={styles.content} aria-hidden={dialogs.length > 0}>
+        <View
+          style={styles.content}
+          collapsable={false}
+          aria-hidden={dialogs.length > 0}>
           {children}
         </View>
         {dialogs.map(({key, element}, index) => (
           <View
             key={key}
             style={StyleSheet.absoluteFill}
+            collapsable={false}
             aria-hidden={index < dialogs.length - 1}>
             {element}
           </View>

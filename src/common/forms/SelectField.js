@@ -26,8 +26,14 @@ function DropdownControl({
         accessibilityLabel={label}
         enabled={!isDisabled}
         selectedValue={String(selectedIndex)}
-        onValueChange={index => onChange(options[Number(index)].value)}
+        onValueChange={index =>
+          options[index] && onChange(options[index].value)
+        }
         style={styles.picker}>
+        {/* Android would treat the first option as chosen, and not report picking it. */}
+        {selectedIndex === -1 && (
+          <Picker.Item label="" value="-1" enabled={false} />
+        )}
         {options.map((option, index) => (
           <Picker.Item
             key={String(option.value)}

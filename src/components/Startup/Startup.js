@@ -14,6 +14,19 @@ async function startRuntime(platform) {
   return {services, queryClient, store: await createStore(services)};
 }
 
+// Android can recreate its activity, and so mount the app again, while JavaScript
+// keeps running. A second runtime would interleave transactions with the first.
+const runtimesByPlatform = new WeakMap();
+
+function getRuntime(platform) {
+  if (!runtimesByPlatform.has(platform)) {
+    const runtime = startRuntime(platform);
+    runtimesByPlatform.set(platform, runtime);
+    runtime.catch(() => runtimesByPlatform.delete(platform));
+  }
+  return runtimesByPlatform.get(platform);
+}
+
 /** Opens the database and provides the services, the store and the query client. */
 export function Startup({platform, onReady, children}) {
   const {t} = useLocalization();
@@ -21,7 +34,7 @@ export function Startup({platform, onReady, children}) {
 
   const start = useCallback(() => {
     setState({});
-    startRuntime(platform).then(
+    getRuntime(platform).then(
       startedRuntime => {
         setState({runtime: startedRuntime});
         onReady?.(startedRuntime);
