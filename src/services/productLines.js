@@ -3,7 +3,7 @@ import {findProductsByIds} from 'database/repositories/products';
 import {z} from 'zod';
 
 /** A delivery or a count is one mutation, which must fit one sync request. */
-export const MAX_PRODUCT_LINES = 2000;
+const MAX_PRODUCT_LINES = 2000;
 
 export function createProductLinesSchema(lineSchema) {
   return z
@@ -25,9 +25,18 @@ export async function attachProducts(executor, locationId, lines) {
     ),
   );
   return lines.map(line => {
-    if (!productsById.has(line.productId)) {
+    const product = productsById.get(line.productId);
+    if (!product) {
       throw new DomainError('notFound', `Unknown productId ${line.productId}`);
     }
-    return {...line, product: productsById.get(line.productId)};
+    // A stored draft can outlive its product, whose stock no screen would show.
+    if (product.deletedAt !== null) {
+      throw new DomainError(
+        'lineProductDeleted',
+        `Product ${product.id} is deleted`,
+        {name: product.name},
+      );
+    }
+    return {...line, product};
   });
 }

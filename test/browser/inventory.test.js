@@ -218,3 +218,11 @@ test('the inventory is emailed as a PDF', async () => {
     attachment: {name: 'Inventory-Main-Street.pdf'},
   });
 });
+
+test('an empty inventory leads the owner to the import', async () => {
+  const {page, inventoryPage} = await openInventory();
+
+  await inventoryPage.clickButton('Import from a file');
+
+  await expectVisible(page.getByRole('heading', {name: 'Import'}));
+});

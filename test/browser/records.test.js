@@ -103,3 +103,23 @@ test('the customer picker adds the searched name and puts it on the sale', async
 
   await expectVisible(recordsPage.getText('Ada Lane'));
 });
+
+test('the customer picker starts a new customer from the search', async () => {
+  const {page, services, shop} = await openShop();
+  const recordsPage = createRecordsPage(page);
+
+  await recordsPage.clickButton('Add customer');
+  await recordsPage.dialog.getByRole('textbox').fill('ada@example.com');
+  await expectVisible(page.getByText('Nothing found'));
+  await recordsPage.clickDialogButton('New customer');
+  await recordsPage.fillFields({Name: 'Ada Lane'});
+  await recordsPage.clickDialogButton('Save');
+
+  await expectVisible(recordsPage.getText('Ada Lane'));
+  expect(
+    await services.records.listRecords({
+      actorId: shop.ownerId,
+      table: 'customers',
+    }),
+  ).toMatchObject([{name: 'Ada Lane', email: 'ada@example.com'}]);
+});

@@ -55,3 +55,29 @@ test('receiving a reorder list brings the stock to twice the reorder level', asy
 
   expect(await shop.getStock(product)).toBe(10);
 });
+
+test('leaving labels that are not printed asks first', async () => {
+  const {page, shop} = await openShop();
+  await shop.addProduct({name: 'Tea'});
+  const stockToolsPage = createStockToolsPage(page);
+  await stockToolsPage.openTool('Price labels');
+  await stockToolsPage.addFoundProduct('Tea');
+
+  await stockToolsPage.clickButton('Back');
+
+  await expectVisible(page.getByRole('button', {name: 'Keep editing'}));
+});
+
+test('a reorder list that was only looked at leaves no unfinished delivery', async () => {
+  const {page, shop} = await openShop();
+  await shop.addProduct({stock: 2, reorderLevel: 5});
+  const stockToolsPage = createStockToolsPage(page);
+  await stockToolsPage.openTool('Deliveries');
+  await stockToolsPage.clickButton('Receive these');
+  await expectVisible(page.getByText('Total cost'));
+
+  await stockToolsPage.clickButton('Back');
+  await stockToolsPage.clickButton('Receive goods');
+
+  await expectVisible(page.getByText('Scan what arrived'));
+});

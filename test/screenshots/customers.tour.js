@@ -1,3 +1,4 @@
+import {createRegisterPage} from '../browser/pages/registerPage';
 import {createShopFixture} from '../shopFixture';
 import {createRecordSteps, LONG_NAME} from './createRecordSteps';
 import {defineTour} from './defineTour';
@@ -22,4 +23,25 @@ defineTour('customers', async tour => {
   await steps.toggleFilter(t('common.archived'));
   await steps.openRow('Amelia Hart');
   await capture('archived');
+});
+
+defineTour('customers-cashier', async tour => {
+  const {page, isWide, capture, signInAs, openSection, clickButton} = tour;
+  const register = createRegisterPage(page);
+  const steps = createRecordSteps(tour);
+  await signInAs('cashier');
+
+  await register.tiles.first().click();
+  if (!isWide) {
+    await register.openCart();
+  }
+  await clickButton('register.addCustomer');
+  await steps.dialog.getByText('Amelia Hart').waitFor();
+  await capture('picker');
+  await steps.dialog.getByRole('textbox').fill('zzz');
+  await steps.captureDialog('picker-no-results');
+
+  await openSection('Customers');
+  await steps.openRow('Amelia Hart');
+  await capture('detail');
 });

@@ -41,6 +41,7 @@ export function CustomersScreen() {
   return (
     <RecordListDetail
       title={t('customers.title')}
+      isImportable
       textKey="customers"
       icon={Users}
       source={createRecordSource('customers')}

@@ -72,16 +72,18 @@ function PreviewTabs({preview: {summary, error}, ...chooserProps}) {
 
   return (
     <>
-      <Tabs
-        label={t('importing.tabsLabel')}
-        options={tabs.map(value => ({
-          value,
-          label: t(`importing.${value}Tab`),
-        }))}
-        value={tab}
-        onChange={setChosenTab}
-        contentStyle={styles.inset}
-      />
+      {tabs.length > 1 && (
+        <Tabs
+          label={t('importing.tabsLabel')}
+          options={tabs.map(value => ({
+            value,
+            label: t(`importing.${value}Tab`),
+          }))}
+          value={tab}
+          onChange={setChosenTab}
+          contentStyle={styles.inset}
+        />
+      )}
       {tab === 'columns' && <ColumnChooser {...chooserProps} />}
       {tab === 'errors' && <ErrorList errors={summary.errors} />}
       {tab === 'sample' &&

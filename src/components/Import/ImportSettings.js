@@ -9,15 +9,15 @@ import {useFileSending} from 'components/Export/useFileSending';
 import {useProgressMutation} from 'hooks/useProgressMutation';
 import {useLocalization} from 'localization';
 import Download from 'lucide-react-native/icons/download';
+import Factory from 'lucide-react-native/icons/factory';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Package from 'lucide-react-native/icons/package';
-import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import {View} from 'react-native';
 import {createStyles, RADIUS} from 'theme';
 import {ImportDialog} from './ImportDialog';
 
-const KIND_ICONS = {products: Package, customers: Users, suppliers: Truck};
+const KIND_ICONS = {products: Package, customers: Users, suppliers: Factory};
 
 function KindCard({kind}) {
   const {t, formatError} = useLocalization();

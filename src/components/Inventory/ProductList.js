@@ -44,6 +44,7 @@ export function ProductList({selectedId, onSelect, onAdd}) {
   return (
     <Column isFlexible style={styles.container}>
       <RecordList
+        isImportable
         textKey="inventory"
         icon={Package}
         source={{

@@ -6,7 +6,7 @@ import {Column, Row} from 'common/Stack';
 import {EmptyState, QueryState} from 'common/States';
 import {Stepper} from 'common/Stepper';
 import {Text} from 'common/Text';
-import {IntegerField} from 'common/forms';
+import {IntegerField, useUnsavedChangesGuard} from 'common/forms';
 import {useShareForPrinting} from 'components/Documents/useShareForPrinting';
 import {EditorLine, LineEditor} from 'components/ProductEntry/LineEditor';
 import {LineList} from 'components/ProductEntry/LineList';
@@ -95,13 +95,21 @@ function LabelsEditor({initialProducts}) {
   const [lines, setLines] = useState(() =>
     initialProducts.map(product => ({...createLine(product), copyCount: 1})),
   );
+  // The lines as they were opened or last printed. Leaving with others asks first.
+  const [savedLines, setSavedLines] = useState(lines);
+  useUnsavedChangesGuard(lines.length > 0 && lines !== savedLines);
   const [skipCount, setSkipCount] = useState(0);
   const {
     mutate: printLabels,
     isPending,
     error,
   } = useServiceMutation('labels', 'createLabelSheets', {
-    onSuccess: file => shareForPrinting(() => share.shareFile(file)),
+    onSuccess: (file, request) =>
+      shareForPrinting(async () => {
+        if (await share.shareFile(file)) {
+          setSavedLines(request.lines);
+        }
+      }),
   });
 
   return (

@@ -4,26 +4,27 @@ import {Dialog} from 'common/dialogs/Dialog';
 import {FormDialog, FormField, useSchemaForm} from 'common/forms';
 import {QueryState} from 'common/States';
 import {showToast} from 'common/toasts';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
 import {usePlatform} from 'hooks/useServices';
 import {usePermission} from 'hooks/useShop';
 import {useLocalization} from 'localization';
-import Share from 'lucide-react-native/icons/share';
+import Share2 from 'lucide-react-native/icons/share-2';
 import {useRef} from 'react';
 import {messageSchema} from 'services/mail/schemas';
 
 /** Returns the props of the button that hands the attachment to the share sheet. */
 function useShareAction(getAttachment, onClose) {
-  const {t, formatError} = useLocalization();
+  const {t} = useLocalization();
   const {share} = usePlatform();
   const {mutate, isPending} = useMutation({
     mutationFn: async () => share.shareFile(await getAttachment()),
     onSuccess: isShared => isShared && onClose(true),
-    onError: error => showToast(formatError(error), {isError: true}),
+    onError: useErrorToast(),
   });
   return {
     title: t('mail.shareInstead'),
-    icon: Share,
+    icon: Share2,
     isLoading: isPending,
     onPress: () => mutate(),
   };

@@ -6,6 +6,7 @@ import {Column, Row} from 'common/Stack';
 import {showToast} from 'common/toasts';
 import {ProductPickerDialog} from 'components/Inventory/ProductPickerDialog';
 import {ScanDialog} from 'components/Scanner/ScanDialog';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {useServices} from 'hooks/useServices';
 import {useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
@@ -17,11 +18,12 @@ import {useLayout} from 'theme';
 
 /** Reports each product that is scanned (by camera or hand scanner), typed or searched for. */
 export function ProductEntryBar({onProduct}) {
-  const {t, formatError} = useLocalization();
+  const {t} = useLocalization();
   const {products} = useServices();
   const {user} = useShop();
   const {isPhone} = useLayout();
   const {openDialog} = useDialogs();
+  const showError = useErrorToast();
   const [code, setCode] = useState('');
 
   function chooseProduct(matches) {
@@ -59,7 +61,7 @@ export function ProductEntryBar({onProduct}) {
         reportProduct(await chooseProduct(matches));
       }
     } catch (error) {
-      showToast(formatError(error), {isError: true});
+      showError(error);
     }
   }
 

@@ -3,13 +3,14 @@ import {useLocalization} from 'localization';
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 
-/** Says why a list is empty. `textKey` is the prefix of `emptyTitle`, `emptyMessage` and `add`. */
+/** Says why a list is empty. `textKey` is the prefix of `emptyTitle`, `emptyMessage` and `add`. `children` follow the Add button. */
 export function RecordEmptyState({
   textKey,
   icon,
   search = '',
   isArchived,
   onAdd,
+  children,
 }) {
   const {t} = useLocalization();
   if (search.trim()) {
@@ -26,7 +27,10 @@ export function RecordEmptyState({
       icon={icon}
       title={t(`${textKey}.emptyTitle`)}
       message={t(`${textKey}.emptyMessage`)}
-      action={onAdd && {title: t(`${textKey}.add`), icon: Plus, onPress: onAdd}}
-    />
+      action={
+        onAdd && {title: t(`${textKey}.add`), icon: Plus, onPress: onAdd}
+      }>
+      {children}
+    </EmptyState>
   );
 }

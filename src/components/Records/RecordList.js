@@ -1,11 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
 import {Button, IconButton} from 'common/Button';
 import {Chip} from 'common/Chips';
 import {SearchField} from 'common/forms';
 import {QueryList} from 'common/QueryList';
 import {Column, Row} from 'common/Stack';
 import {usePagedServiceQuery} from 'hooks/useService';
+import {usePermission} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import Plus from 'lucide-react-native/icons/plus';
+import {ROUTES} from 'navigation/routes';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useLayout} from 'theme';
@@ -27,6 +30,23 @@ export function NewRecordButton({textKey, onPress}) {
   );
 }
 
+/** Leads an owner to the CSV import, and renders nothing for other roles. */
+function ImportButton() {
+  const {t} = useLocalization();
+  const navigation = useNavigation();
+  return (
+    usePermission('transferData') && (
+      <Button
+        variant="link"
+        title={t('records.importFile')}
+        onPress={() =>
+          navigation.navigate(ROUTES.Settings, {selectedId: 'import'})
+        }
+      />
+    )
+  );
+}
+
 /**
  * Search, the Archived filter and a paged list over `source` (`{service, method, params}`).
  * `filters` are further controls, and `filteredState` is shown when they leave no rows.
@@ -38,6 +58,7 @@ export function RecordList({
   hasArchive = true,
   filters,
   filteredState,
+  isImportable,
   renderRow,
   onAdd,
 }) {
@@ -74,7 +95,9 @@ export function RecordList({
         renderItem={({item}) => renderRow(item)}
         emptyState={
           (isBrowsing && filteredState) || (
-            <RecordEmptyState {...{textKey, icon, search, isArchived, onAdd}} />
+            <RecordEmptyState {...{textKey, icon, search, isArchived, onAdd}}>
+              {isImportable && <ImportButton />}
+            </RecordEmptyState>
           )
         }
       />

@@ -1,10 +1,10 @@
 import {useDialogs} from 'common/dialogs/context';
 import {showToast} from 'common/toasts';
+import {useErrorToast} from 'hooks/useErrorToast';
 import {useServiceMutation} from 'hooks/useService';
 import {useLocalization} from 'localization';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash-2';
-import {useErrorToast} from 'hooks/useErrorToast';
 
 /**
  * Returns the Button props that delete or archive `record` after a confirmation,

@@ -1,18 +1,11 @@
 import {Divider} from 'common/Card';
-import {
-  ChoiceField,
-  FieldRow,
-  FormField,
-  PercentField,
-  SelectField,
-  SwitchField,
-} from 'common/forms';
+import {ChoiceField, FormField, PercentField} from 'common/forms';
 import {useLocalization} from 'localization';
 import {createLocalizer} from 'localization/createLocalizer';
-import {getCurrencyOptions} from 'localization/currencies';
 import {useWatch} from 'react-hook-form';
 import {getCashIncrements} from './cashIncrements';
 import {StoreFormCard, useStoreForm} from './StoreForm';
+import {TaxFields} from './TaxFields';
 
 export function MoneySettings() {
   const {t, language} = useLocalization();
@@ -34,30 +27,13 @@ export function MoneySettings() {
 
   return (
     <StoreFormCard form={form}>
-      <FieldRow>
-        <FormField
-          form={form}
-          name="currency"
-          component={SelectField}
-          label={t('settings.currency')}
-          hint={t('settings.currencyHint')}
-          options={getCurrencyOptions(language)}
-          onChange={changeCurrency}
-        />
-        <FormField
-          form={form}
-          name="taxRate"
-          component={PercentField}
-          label={t('settings.taxRate')}
-          hint={t('settings.taxRateHint')}
-        />
-      </FieldRow>
-      <FormField
+      <TaxFields
         form={form}
-        name="isTaxInclusive"
-        component={SwitchField}
-        label={t('settings.isTaxInclusive')}
-        hint={t('settings.isTaxInclusiveHint')}
+        currencyProps={{
+          hint: t('settings.currencyHint'),
+          onChange: changeCurrency,
+        }}
+        taxRateProps={{hint: t('settings.taxRateHint')}}
       />
       <Divider />
       <FormField

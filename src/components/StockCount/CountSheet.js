@@ -7,6 +7,7 @@ import {EditorLine, LineEditor} from 'components/ProductEntry/LineEditor';
 import {LineList} from 'components/ProductEntry/LineList';
 import {
   incrementLine,
+  removeLine,
   updateLine,
   upsertLine,
 } from 'components/ProductEntry/lines';
@@ -36,11 +37,11 @@ const isLineValid = line =>
 export const getCountedLines = lines =>
   lines.filter(line => line.countedQuantity !== null);
 
-function CountLine({line, onCount}) {
+function CountLine({line, onCount, onRemove}) {
   const {t} = useLocalization();
   const {name, code, countedQuantity} = line;
   return (
-    <EditorLine name={name} description={code}>
+    <EditorLine name={name} description={code} onRemove={onRemove}>
       <IntegerField
         isLabelHidden
         label={t('stockCounts.countOf', {name})}
@@ -84,8 +85,13 @@ export function CountSheet({draft: {lines}, setLines, onReview}) {
     setTab(COUNTED_TAB);
   }
 
-  const renderLine = line => (
-    <CountLine key={line.productId} line={line} onCount={setCount} />
+  const renderLine = (line, onRemove) => (
+    <CountLine
+      key={line.productId}
+      line={line}
+      onCount={setCount}
+      onRemove={onRemove}
+    />
   );
   const emptyState = (
     <EmptyState
@@ -126,7 +132,11 @@ export function CountSheet({draft: {lines}, setLines, onReview}) {
         <LineList
           lines={lines}
           emptyState={emptyState}
-          renderItem={({item}) => renderLine(item)}
+          renderItem={({item}) =>
+            renderLine(item, () =>
+              setLines(current => removeLine(current, item.productId)),
+            )
+          }
         />
       ) : (
         <QueryList

@@ -52,6 +52,7 @@ export function SuppliersScreen({navigation}) {
   return (
     <RecordListDetail
       title={t('suppliers.title')}
+      isImportable
       textKey="suppliers"
       icon={Factory}
       source={createRecordSource('suppliers')}

@@ -7,6 +7,8 @@ export default {
     unknownCode: 'No product has the code {code}.',
     remove: 'Remove {name}',
     errors: {
+      lineProductDeleted:
+        '“{name}” has been deleted. Remove it from this list.',
       noProductLines: 'Add at least one product.',
       tooManyProductLines:
         'One list holds up to 2,000 products. Remove some, and enter them in a second list.',
@@ -20,6 +22,8 @@ export default {
     unknownCode: 'Kein Artikel hat den Code {code}.',
     remove: '{name} entfernen',
     errors: {
+      lineProductDeleted:
+        '„{name}“ wurde gelöscht. Entfernen Sie den Artikel aus dieser Liste.',
       noProductLines: 'Fügen Sie mindestens einen Artikel hinzu.',
       tooManyProductLines:
         'Eine Liste fasst bis zu 2.000 Artikel. Entfernen Sie einige und erfassen Sie sie in einer zweiten Liste.',

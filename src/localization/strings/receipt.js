@@ -38,7 +38,7 @@ export default {
     printQueued: 'Sent to the receipt printer',
     noPrinterTitle: 'No receipt printer is set up',
     noPrinterMessage:
-      'Share the receipt as an image to print it from another app. The owner can add a receipt printer in Settings.',
+      'Share the receipt to print it from another app. The owner can add a receipt printer in Settings.',
     shareFailed: 'This could not be shared. Try again.',
     invoice: {
       title: 'Invoice',
@@ -98,7 +98,7 @@ export default {
     printQueued: 'An den Bondrucker gesendet',
     noPrinterTitle: 'Kein Bondrucker eingerichtet',
     noPrinterMessage:
-      'Teilen Sie den Beleg als Bild, um ihn aus einer anderen App zu drucken. Der Inhaber kann in den Optionen einen Bondrucker einrichten.',
+      'Teilen Sie den Beleg, um ihn aus einer anderen App zu drucken. Der Inhaber kann in den Optionen einen Bondrucker einrichten.',
     shareFailed: 'Das Teilen hat nicht geklappt. Versuchen Sie es erneut.',
     invoice: {
       title: 'Rechnung',

@@ -1,5 +1,6 @@
 export default {
   en: {
+    importFile: 'Import from a file',
     address: 'Address',
     phone: 'Phone',
     contactDetails: 'Contact details',
@@ -29,6 +30,7 @@ export default {
     },
   },
   de: {
+    importFile: 'Aus Datei importieren',
     address: 'Adresse',
     phone: 'Telefon',
     contactDetails: 'Kontaktdaten',

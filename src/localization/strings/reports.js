@@ -141,7 +141,7 @@ export default {
     unknown: 'Unknown',
     noSupplier: 'No supplier',
     active: 'Active',
-    inactive: 'Blocked',
+    inactive: 'Inactive',
     emptyTitle: 'Nothing in this period',
     emptyMessage: 'Choose other dates or another location.',
     showThisYear: 'Show this year',

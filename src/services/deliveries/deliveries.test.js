@@ -59,3 +59,21 @@ test('the reorder list groups products at or below their level by supplier', asy
     {supplierId: null, lines: [{name: 'Salt', qty: 8}]},
   ]);
 });
+
+test('a delivery of a deleted product is refused by its name', async () => {
+  const {services, ownerId, addProduct} = await createTestShop();
+  const {id} = await addProduct({name: 'Tea'});
+  await services.records.removeRecord({
+    actorId: ownerId,
+    table: 'products',
+    id,
+  });
+
+  await expect(
+    services.deliveries.receiveDelivery({
+      actorId: ownerId,
+      id: services.createId(),
+      lines: [{productId: id, qty: 1, unitCost: 100}],
+    }),
+  ).rejects.toMatchObject({code: 'lineProductDeleted', details: {name: 'Tea'}});
+});

@@ -1,4 +1,4 @@
-import {rgb} from 'pdf-lib';
+import {fill, rectangle, rgb, setFillingColor} from 'pdf-lib';
 import {encodeBarcode} from '../barcodes';
 
 /** 0.33 mm, the nominal width of a retail barcode's module, in points. */
@@ -14,13 +14,17 @@ export function drawBarcode(page, value, {left, right, top, bottom}) {
     (right - left) / (moduleCount + QUIET_ZONE_MODULES),
   );
   const barsLeft = (left + right - moduleCount * moduleWidth) / 2;
-  for (const {start, width} of bars) {
-    page.drawRectangle({
-      x: barsLeft + start * moduleWidth,
-      y: bottom,
-      width: width * moduleWidth,
-      height: top - bottom,
-      color: BAR_COLOR,
-    });
-  }
+  // One path for all bars: drawRectangle writes a dozen operators for each.
+  page.pushOperators(
+    setFillingColor(BAR_COLOR),
+    ...bars.map(({start, width}) =>
+      rectangle(
+        barsLeft + start * moduleWidth,
+        bottom,
+        width * moduleWidth,
+        top - bottom,
+      ),
+    ),
+    fill(),
+  );
 }

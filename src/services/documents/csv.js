@@ -3,8 +3,7 @@ import Papa from 'papaparse';
 /** Makes spreadsheets read the file as UTF-8. */
 export const BYTE_ORDER_MARK = '\ufeff';
 export const CSV_MIME_TYPE = 'text/csv';
-
-const LINE_END = '\r\n';
+export const LINE_END = '\r\n';
 
 /** Text that a spreadsheet would run as a formula, or turn into a number or a date. */
 const NON_TEXT_PATTERN = /^(?:\s*[=+\-@]|['\t\r]|\d[\d.,/:eE+-]*$)/;

@@ -71,6 +71,23 @@ describe('CSV', () => {
     );
   });
 
+  test('several sections are titled and separated by an empty line', async () => {
+    const {services, platform} = await createTestShop();
+    const sections = ['First', 'Second'].map(title => ({
+      title,
+      columns: [COLUMNS[0]],
+      rows: [{name: 'Tea'}],
+    }));
+
+    const file = await services.documents.createTableCsv({
+      document: {fileName: 'sales', sections},
+    });
+
+    expect((await platform.files.readBytes(file.path)).toString()).toBe(
+      '\ufeffFirst\r\nName\r\nTea\r\n\r\nSecond\r\nName\r\nTea\r\n',
+    );
+  });
+
   test('German uses semicolons and decimal commas', async () => {
     const shop = await createTestShop({}, {locale: {getLanguage: () => 'de'}});
 

@@ -53,9 +53,11 @@ export function createDocumentsService({platform}, services) {
       saveCacheFile({
         name: `${tableDocument.fileName}.csv`,
         mimeType: CSV_MIME_TYPE,
-        content: renderTableCsv(
+        content: await renderTableCsv(
           tableDocument,
-          (await getRenderContext()).localizer,
+          (
+            await getRenderContext()
+          ).localizer,
         ),
       }),
   };

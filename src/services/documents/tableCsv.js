@@ -1,8 +1,11 @@
+import {splitIntoChunks} from '@tillwell/core';
+import {yieldToEventLoop} from '../yieldToEventLoop';
 import {getCellType, getTotalsRow} from './cells';
-import {BYTE_ORDER_MARK, createPlainCell, formatCsvRows} from './csv';
+import {BYTE_ORDER_MARK, createPlainCell, formatCsvRows, LINE_END} from './csv';
 
 const ISO_LENGTHS_BY_FORMAT = {month: 7, dateTime: 16};
 const ISO_DATE_LENGTH = 10;
+const ROWS_PER_TICK = 500;
 
 function formatIsoTime(localTime, format) {
   const text = new Date(localTime).toISOString().replace('T', ' ');
@@ -27,26 +30,36 @@ function createCell(row, column, localizer) {
   }
 }
 
-function createSectionRows(section, localizer) {
-  const {columns, rows} = section;
-  return [
-    columns.map(({label, type}) =>
-      type === 'percent' ? `${label} (%)` : label,
-    ),
-    ...[...rows, getTotalsRow(section, localizer)]
-      .filter(Boolean)
-      .map(row => columns.map(column => createCell(row, column, localizer))),
-  ];
+async function formatSection(section, hasTitle, localizer) {
+  const {title, columns} = section;
+  // Spreadsheets that use a decimal comma expect semicolons.
+  const options = {delimiter: localizer.decimalSeparator === ',' ? ';' : ','};
+  const header = columns.map(({label, type}) =>
+    type === 'percent' ? `${label} (%)` : label,
+  );
+  const rows = [...section.rows, getTotalsRow(section, localizer)].filter(
+    Boolean,
+  );
+  const createCells = row =>
+    columns.map(column => createCell(row, column, localizer));
+
+  let text = formatCsvRows(
+    hasTitle && title ? [[title], header] : [header],
+    options,
+  );
+  for (const chunk of splitIntoChunks(rows, ROWS_PER_TICK)) {
+    text += formatCsvRows(chunk.map(createCells), options);
+    await yieldToEventLoop();
+  }
+  return text;
 }
 
 /** A single section is a plain table. Several are titled, with an empty line between them. */
-export function renderTableCsv({sections}, localizer) {
-  const rows = sections.flatMap((section, index) => [
-    ...(index > 0 ? [[]] : []),
-    ...(sections.length > 1 && section.title ? [[section.title]] : []),
-    ...createSectionRows(section, localizer),
-  ]);
-  // Spreadsheets that use a decimal comma expect semicolons.
-  const delimiter = localizer.decimalSeparator === ',' ? ';' : ',';
-  return BYTE_ORDER_MARK + formatCsvRows(rows, {delimiter});
+export async function renderTableCsv({sections}, localizer) {
+  const texts = await Promise.all(
+    sections.map(section =>
+      formatSection(section, sections.length > 1, localizer),
+    ),
+  );
+  return BYTE_ORDER_MARK + texts.join(LINE_END);
 }

@@ -103,7 +103,7 @@ function countLineEnds(text, start, end) {
  * swallow the following lines, so its row gets `cells: null` and parsing
  * resumes on the next line.
  */
-export function parseRows(text, delimiter) {
+function parseRows(text, delimiter) {
   const rows = [];
   const maxLength = MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT;
   let position = 0;

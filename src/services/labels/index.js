@@ -14,7 +14,7 @@ import {PDF_MIME_TYPE} from '../documents/pdf';
 import {attachProducts, createProductLinesSchema} from '../productLines';
 import {getLabelsPerSheet, renderLabelSheets} from './labelSheet';
 
-export const MAX_LABEL_COUNT = 1000;
+const MAX_LABEL_COUNT = 1000;
 
 /** GS1 reserves the prefixes 20 to 29 for use inside one company. */
 const IN_STORE_PREFIX = '20';

@@ -1,6 +1,6 @@
 import {splitIntoChunks} from '@tillwell/core';
-import {fill, rectangle, rgb, setFillingColor} from 'pdf-lib';
-import {encodeBarcode} from '../barcodes';
+import {rgb} from 'pdf-lib';
+import {drawBarcode} from '../documents/barcodePdf';
 import {
   createPdf,
   drawText,
@@ -12,8 +12,6 @@ import {yieldToEventLoop} from '../yieldToEventLoop';
 
 const POINTS_PER_MM = 72 / 25.4;
 const PADDING = 7;
-const MAX_MODULE_WIDTH = 0.33 * POINTS_PER_MM;
-const QUIET_ZONE_MODULES = 10;
 const BLACK = rgb(0, 0, 0);
 
 /** The common address label sheet of each paper size, centred on the page. In millimetres. */
@@ -56,28 +54,6 @@ function getLabelBox(paperSize, index) {
   };
 }
 
-function drawBars(page, barcode, {left, right, top, bottom}) {
-  const {bars, moduleCount} = encodeBarcode(barcode);
-  const moduleWidth = Math.min(
-    MAX_MODULE_WIDTH,
-    (right - left) / (moduleCount + QUIET_ZONE_MODULES),
-  );
-  const barsLeft = (left + right - moduleCount * moduleWidth) / 2;
-  // One path for all bars: drawRectangle writes a dozen operators for each.
-  page.pushOperators(
-    setFillingColor(BLACK),
-    ...bars.map(({start, width}) =>
-      rectangle(
-        barsLeft + start * moduleWidth,
-        bottom,
-        width * moduleWidth,
-        top - bottom,
-      ),
-    ),
-    fill(),
-  );
-}
-
 function drawLabel(
   page,
   {name, priceText, barcode},
@@ -93,7 +69,11 @@ function drawLabel(
     );
   drawLine(name, regularFont, 8.5, box.top - 7);
   drawLine(priceText, boldFont, 14, box.top - 22);
-  drawBars(page, barcode, {...box, top: box.top - 27, bottom: box.bottom + 8});
+  drawBarcode(page, barcode, {
+    ...box,
+    top: box.top - 27,
+    bottom: box.bottom + 8,
+  });
   drawLine(barcode, regularFont, 7, box.bottom);
 }
 

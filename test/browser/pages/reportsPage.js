@@ -11,9 +11,14 @@ export function createReportsPage(
     page
       .getByRole('combobox', {name: label, exact: true})
       .selectOption({label: option});
-  const getDateField = key =>
-    page.getByLabel(t(`reports.${key}`), {exact: true});
   const getTable = name => page.getByRole('table', {name, exact: true});
+
+  async function selectDate(labelKey, date) {
+    const name = t(`reports.${labelKey}`);
+    await page.getByRole('button', {name}).click();
+    await page.getByRole('textbox', {name, exact: true}).fill(date);
+    await getButton(t('common.done')).click();
+  }
 
   return {
     clickButton: name => getButton(name).click(),
@@ -65,8 +70,8 @@ export function createReportsPage(
     /** The dates are ISO dates. */
     async selectDates(startDate, endDate) {
       await this.openDateRange();
-      await getDateField('firstDay').fill(startDate);
-      await getDateField('lastDay').fill(endDate);
+      await selectDate('firstDay', startDate);
+      await selectDate('lastDay', endDate);
       await getButton(t('common.apply')).click();
     },
 

@@ -47,6 +47,9 @@ export function createStockToolsPage(page) {
         .click();
     },
 
+    openTool,
+    clickButton,
+
     async addFoundProduct(name) {
       await clickButton('Find product');
       await page
