@@ -22,10 +22,11 @@ export function useStoredDraft(name, createDraft) {
   }, [preferences, key, emptyDraft]);
 
   useEffect(() => {
-    if (draft) {
+    // An untouched draft is not stored, so it cannot displace the next `createDraft()`.
+    if (draft && draft !== emptyDraft) {
       preferences.setPreference(key, draft, {isSilent: true});
     }
-  }, [preferences, key, draft]);
+  }, [preferences, key, draft, emptyDraft]);
 
   return {
     draft,

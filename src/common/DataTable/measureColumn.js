@@ -4,7 +4,7 @@ const SORT_ICON_WIDTH = 18;
 /** React Native cannot measure text before it is drawn. This is a wide font's average, per unit of font size. */
 const CHARACTER_WIDTH = 0.58;
 /** A short text of wide letters exceeds the average. */
-const SPARE_LENGTH = 0.7;
+const SPARE_LENGTH = 1.3;
 /** Longer text wraps when the table is short of room. */
 const MAX_UNWRAPPED_LENGTH = 12;
 const HEADER_FONT_RATIO = 0.9;

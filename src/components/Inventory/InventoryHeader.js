@@ -45,6 +45,7 @@ function ToolStrip({style, contentStyle}) {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={style}
       contentContainerStyle={contentStyle}>

@@ -18,6 +18,7 @@ export function ListCardBody({title, query, emptyText, renderRow, children}) {
       data={query.data}
       keyExtractor={getItemId}
       renderItem={({item}) => <View style={styles.row}>{renderRow(item)}</View>}
+      keyboardShouldPersistTaps="handled"
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={UNANCHORED_SCROLLING}

@@ -19,7 +19,9 @@ function SectionList({selectedId, onSelect}) {
   return (
     <>
       <ScreenHeader title={t('settings.title')} />
-      <ScrollView contentContainerStyle={styles.list}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}>
         {SECTION_GROUPS.map(([group, sections]) => (
           <Column key={group}>
             <Text

@@ -53,13 +53,17 @@ export function listProductsToReorder(executor, locationId) {
   );
 }
 
-/** Returns the moves of goods (sales, returns, deliveries) after `time`, leaving out those that set the stock. */
-export function findGoodsMovesAfter(executor, {locationId, productIds, time}) {
+/** Returns the moves of goods (sales, returns, deliveries) after `startTime` and up to `endTime`, leaving out those that set the stock. */
+export function findGoodsMoves(
+  executor,
+  {locationId, productIds, startTime, endTime},
+) {
   return queryByValues(
     executor,
     `SELECT productId, delta, createdAt FROM stockMoves
-    WHERE locationId = ? AND createdAt > ? AND (orderId IS NOT NULL OR reason = 'delivery') AND productId IN (?)`,
+    WHERE locationId = ? AND createdAt > ? AND createdAt <= ?
+      AND (orderId IS NOT NULL OR reason = 'delivery') AND productId IN (?)`,
     productIds,
-    [locationId, time],
+    [locationId, startTime, endTime],
   );
 }

@@ -61,19 +61,14 @@ test('the reorder list groups products at or below their level by supplier', asy
 });
 
 test('a delivery of a deleted product is refused by its name', async () => {
-  const {services, ownerId, addProduct} = await createTestShop();
-  const {id} = await addProduct({name: 'Tea'});
-  await services.records.removeRecord({
-    actorId: ownerId,
+  await shop.services.records.removeRecord({
+    actorId: shop.ownerId,
     table: 'products',
-    id,
+    id: product.id,
   });
 
-  await expect(
-    services.deliveries.receiveDelivery({
-      actorId: ownerId,
-      id: services.createId(),
-      lines: [{productId: id, qty: 1, unitCost: 100}],
-    }),
-  ).rejects.toMatchObject({code: 'lineProductDeleted', details: {name: 'Tea'}});
+  await expect(receiveDelivery()).rejects.toMatchObject({
+    code: 'lineProductDeleted',
+    details: {name: product.name},
+  });
 });

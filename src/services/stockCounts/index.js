@@ -8,11 +8,12 @@ import {
 } from '@tillwell/core';
 import {getDevice} from 'database/repositories/device';
 import {
-  findGoodsMovesAfter,
+  findGoodsMoves,
   listStockCounts,
 } from 'database/repositories/stockDocuments';
 import {findRowById, findRows} from 'database/rows';
 import {z} from 'zod';
+import {CLOCK_TOLERANCE_MS} from '../clockTolerance';
 import {attachProducts, createProductLinesSchema} from '../productLines';
 import {createStockSettingMoves} from '../stockSettings';
 
@@ -31,12 +32,14 @@ const stockCountSchema = z.object({
  * Compares each count with the books as they stood at its `countedAt`, so goods
  * sold or delivered since are no difference. `movedQuantity` is their net sum.
  */
-async function compareWithBooks(executor, locationId, countedLines) {
+async function compareWithBooks(executor, {locationId, now}, countedLines) {
   const lines = await attachProducts(executor, locationId, countedLines);
-  const moves = await findGoodsMovesAfter(executor, {
+  const moves = await findGoodsMoves(executor, {
     locationId,
     productIds: lines.map(line => line.productId),
-    time: Math.min(...lines.map(line => line.countedAt)),
+    startTime: Math.min(...lines.map(line => line.countedAt)),
+    // A move that a wrong clock dated in the future would follow every count.
+    endTime: now + CLOCK_TOLERANCE_MS,
   });
   const movesByProductId = groupBy(moves, move => move.productId);
 
@@ -59,7 +62,7 @@ async function compareWithBooks(executor, locationId, countedLines) {
 async function createStockCountRows(action, {id, lines: countedLines}) {
   const lines = await compareWithBooks(
     action.transaction,
-    action.device.locationId,
+    {locationId: action.device.locationId, now: action.createdAt},
     countedLines,
   );
   const currentCounts = lines.map(
@@ -80,7 +83,12 @@ async function createStockCountRows(action, {id, lines: countedLines}) {
 }
 
 /** `lines` are `{productId, countedQuantity, countedAt}`. */
-export function createStockCountsService({database, runAction, authorize}) {
+export function createStockCountsService({
+  database,
+  platform,
+  runAction,
+  authorize,
+}) {
   return {
     async listStockCounts({actorId, offset, limit}) {
       await authorize(actorId, 'manageStock');
@@ -103,7 +111,11 @@ export function createStockCountsService({database, runAction, authorize}) {
       const {lines} = parseOrThrow(stockCountSchema, values);
       const {locationId} = await getDevice(database);
       return database.read(executor =>
-        compareWithBooks(executor, locationId, lines),
+        compareWithBooks(
+          executor,
+          {locationId, now: platform.clock.getTime()},
+          lines,
+        ),
       );
     },
 

@@ -1,3 +1,4 @@
+import {DAY_MS} from '@tillwell/core';
 import {createTestShop} from 'test/createTestShop';
 
 let shop;
@@ -38,6 +39,16 @@ test('a sale between counting and applying is no difference', async () => {
   expect(
     await shop.services.stockCounts.previewStockCount(request),
   ).toMatchObject([{expectedQuantity: 10, countedQuantity: 8}]);
+});
+
+test('a sale that a wrong clock dated in the future is not subtracted from a count', async () => {
+  shop.platform.clock.advance(365 * DAY_MS);
+  await shop.sell([{product, qty: 2}]);
+  shop.platform.clock.advance(-365 * DAY_MS);
+
+  await applyStockCount();
+
+  expect(await shop.getStock(product)).toBe(8);
 });
 
 test('a count is applied once', async () => {
