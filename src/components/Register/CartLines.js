@@ -11,6 +11,8 @@ import {selectLastAddition, selectLines} from 'store/cart/slice';
 import {CartLine} from './CartLine';
 
 const UNANCHORED_SCROLLING = {disabled: true};
+// The list measures every drawn line at each addition. This still draws an appended line before it scrolls in.
+const DRAW_DISTANCE = 150;
 
 const selectLineIds = state => selectLines(state).map(line => line.id);
 const renderLine = ({item}) => <CartLine lineId={item} />;
@@ -49,6 +51,7 @@ function LineList() {
       <FlashList
         ref={listRef}
         data={lineIds}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={String}
         renderItem={renderLine}
         keyboardShouldPersistTaps="handled"
