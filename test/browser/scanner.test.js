@@ -1,4 +1,5 @@
 import {TEST_PINS} from '../shopFixture';
+import {assignDuplicateBarcode} from './duplicateBarcode';
 import {openRegister, TEA_BARCODE} from './openRegister';
 import {expectVisible} from './waitFor';
 
@@ -53,19 +54,7 @@ test('a denied camera shows manual entry', async () => {
 
 test('two products with one barcode are both offered', async () => {
   const {page, jam, register} = await openRegister();
-  // No form accepts a duplicate; it arrives by import or sync.
-  await page.evaluate(
-    params =>
-      window.tillwell.services.platform.database
-        .open()
-        .then(connection =>
-          connection.execute(
-            'UPDATE products SET barcode = ? WHERE id = ?',
-            params,
-          ),
-        ),
-    [TEA_BARCODE, jam.id],
-  );
+  await assignDuplicateBarcode(page, jam.id, TEA_BARCODE);
 
   await register.scanWithKeyboard(TEA_BARCODE);
   const dialog = page.getByRole('dialog');

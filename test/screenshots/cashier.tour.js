@@ -1,6 +1,6 @@
-import {createRegisterPage} from '../browser/pages/registerPage';
-import {setUpShopFixture, TEST_PINS} from '../shopFixture';
 import {createLoginPage} from '../browser/pages/loginPage';
+import {createRegisterPage} from '../browser/pages/registerPage';
+import {payCash, setUpShopFixture, TEST_PINS} from '../shopFixture';
 import {defineTour} from './defineTour';
 
 const LONG_RECEIPT_LINE_COUNT = 300;
@@ -13,7 +13,7 @@ async function arrangeShop(services) {
   await services.shifts.openShift({actorId: shop.ownerId, openingFloat: 15000});
   const teapot = await shop.addProduct({name: 'Teapot', price: 2400, stock: 9});
   const mug = await shop.addProduct({name: 'Mug', price: 900, stock: 400});
-  await shop.sell([{product: teapot}]);
+  await shop.sell([{product: teapot}], {tenders: [payCash(3000)]});
   await shop.saveInvoice([{product: mug, qty: 6}]);
   await shop.sell(Array(LONG_RECEIPT_LINE_COUNT).fill({product: mug}));
 }

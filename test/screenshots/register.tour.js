@@ -1,3 +1,4 @@
+import {assignDuplicateBarcode} from '../browser/duplicateBarcode';
 import {createRegisterPage} from '../browser/pages/registerPage';
 import {createShopFixture} from '../shopFixture';
 import {defineTour} from './defineTour';
@@ -98,9 +99,13 @@ defineRegisterTour('scanner', 'owner', async steps => {
   await steps.getField('register.price').fill('2');
   await page.keyboard.press('Enter');
   await capture('camera');
-  for (const name of ['Oat milk', LONG_NAME]) {
-    await shop.addProduct({name, barcode: SHARED_BARCODE});
-  }
+  await shop.addProduct({
+    name: 'Oat milk',
+    sku: 'OAT-1',
+    barcode: SHARED_BARCODE,
+  });
+  const {id} = await shop.addProduct({name: LONG_NAME});
+  await assignDuplicateBarcode(page, id, SHARED_BARCODE);
   await register.scanWithCamera(SHARED_BARCODE);
   await capture('chooser');
   await steps.closeDialog();

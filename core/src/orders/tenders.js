@@ -76,11 +76,15 @@ export function getGiftCardTenderLimit({
 }
 
 const NOTE_STEPS = [1, 5, 10, 20, 50, 100, 500, 1000, 5000, 10000];
+const MAX_NOTE_COUNT = 200;
 
 /** Returns the next round amounts above `amountDue` that a customer may hand over. */
-export function getQuickCashAmounts(amountDue, exponent, count = 4) {
+export function getQuickCashAmounts(
+  amountDue,
+  {exponent, largestNote = Infinity, count = 4},
+) {
   const amounts = NOTE_STEPS.map(step => step * 10 ** exponent)
-    .filter(step => step * 200 >= amountDue)
+    .filter(step => step <= largestNote && step * MAX_NOTE_COUNT >= amountDue)
     .map(step => Math.ceil(amountDue / step) * step)
     .filter(amount => amount > amountDue);
   return [...new Set(amounts)]

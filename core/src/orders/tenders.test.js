@@ -155,13 +155,19 @@ describe('getQuickCashAmounts', () => {
     [2000, 2, [5000, 10000, 50000, 100000]],
     [1280, 0, [1300, 1500, 2000, 5000]],
   ])('for %i at exponent %i offers %j', (amountDue, exponent, expected) => {
-    expect(getQuickCashAmounts(amountDue, exponent)).toEqual(expected);
+    expect(getQuickCashAmounts(amountDue, {exponent})).toEqual(expected);
+  });
+
+  test('offers no note above largestNote', () => {
+    expect(
+      getQuickCashAmounts(2000, {exponent: 2, largestNote: 10000}),
+    ).toEqual([5000, 10000]);
   });
 
   test('offers ascending whole amounts above the amount due', () => {
     fc.assert(
       fc.property(fc.nat(10_000_000), amountDue => {
-        const amounts = getQuickCashAmounts(amountDue, 2);
+        const amounts = getQuickCashAmounts(amountDue, {exponent: 2});
         amounts.forEach((amount, index) => {
           expect(amount).toBeGreaterThan(amounts[index - 1] ?? amountDue);
           expect(amount % 100).toBe(0);

@@ -4,6 +4,7 @@ import {Column, Row} from 'common/Stack';
 import {Text} from 'common/Text';
 import {Touchable} from 'common/Touchable';
 import {useLocalization} from 'localization';
+import {getLargestNote} from 'services/shifts/denominations';
 import {
   appendDigits,
   deleteLastDigit,
@@ -38,16 +39,16 @@ function QuickAmount({title, isSelected, onPress}) {
 }
 
 function QuickAmounts({payment: {draft, settlement, updateDraft}}) {
-  const {t, exponent, formatMoney} = useLocalization();
+  const {t, currency, exponent, formatMoney} = useLocalization();
   const {isPhone} = useLayout();
   const {entryAmount, exactAmount} = settlement;
   const noteAmounts =
     draft.method === 'cash' && !draft.isRefund
-      ? getQuickCashAmounts(
-          exactAmount,
+      ? getQuickCashAmounts(exactAmount, {
           exponent,
-          isPhone ? PHONE_QUICK_AMOUNT_COUNT : QUICK_AMOUNT_COUNT,
-        )
+          largestNote: getLargestNote(currency),
+          count: isPhone ? PHONE_QUICK_AMOUNT_COUNT : QUICK_AMOUNT_COUNT,
+        })
       : [];
   return (
     <Row

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Card} from 'common/Card';
+import {Card, ValueRow} from 'common/Card';
 import {Screen, ScreenBody, ScreenHeader} from 'common/Screen';
 import {Column} from 'common/Stack';
 import {Text} from 'common/Text';
@@ -17,13 +17,24 @@ import {TenderList} from './TenderList';
 import {usePayment} from './usePayment';
 
 function BillSummary({bill}) {
-  const {t} = useLocalization();
+  const {t, formatMoney} = useLocalization();
   return (
     <Column gap={16}>
       <Text variant="heading" role="heading">
         {t('common.itemCount', {count: bill.itemCount})}
       </Text>
       <TotalsSummary totals={bill.totals} exchange={bill.exchange} />
+      {bill.exchange && (
+        <ValueRow
+          isStrong
+          label={t(
+            bill.balance < 0
+              ? 'payment.owedToCustomer'
+              : 'payment.owedByCustomer',
+          )}
+          value={formatMoney(Math.abs(bill.balance))}
+        />
+      )}
     </Column>
   );
 }
@@ -80,7 +91,9 @@ export function PaymentLayout({bill}) {
       </Column>
       {isWide ? (
         <SidePane>
-          <ScrollView contentContainerStyle={styles.summary}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.summary}>
             <BillSummary bill={bill} />
             <TenderList payment={payment} />
           </ScrollView>

@@ -3,7 +3,7 @@ import {Barcode} from 'common/Barcode';
 import {Column, Row} from 'common/Stack';
 import {Text} from 'common/Text';
 import {View} from 'react-native';
-import {createStyles} from 'theme';
+import {createStyles, useLayout} from 'theme';
 
 const PAPER_WIDTH = 380;
 const PAPER_PADDING = {paddingHorizontal: 24, paddingVertical: 28};
@@ -88,17 +88,20 @@ export function ReceiptPreview({blocks, ref}) {
 
 /** Scrolls by itself and draws only the visible `blocks`, so it cannot be captured. */
 export function LongReceiptPreview({blocks}) {
+  const {gutter} = useLayout();
   const styles = useStyles();
   return (
-    <View testID="receipt" style={[styles.paper, styles.longPaper]}>
-      <FlashList
-        data={blocks}
-        tabIndex={0}
-        getItemType={block => block.type}
-        renderItem={({item}) => <ReceiptBlock block={item} />}
-        contentContainerStyle={styles.longContent}
-      />
-    </View>
+    <Column isFlexible style={{paddingHorizontal: gutter}}>
+      <View testID="receipt" style={[styles.paper, styles.longPaper]}>
+        <FlashList
+          data={blocks}
+          tabIndex={0}
+          getItemType={block => block.type}
+          renderItem={({item}) => <ReceiptBlock block={item} />}
+          contentContainerStyle={styles.longContent}
+        />
+      </View>
+    </Column>
   );
 }
 

@@ -14,5 +14,5 @@ export function CartScreen({navigation}) {
 }
 
 const useStyles = createStyles(({colors}) => ({
-  screen: {backgroundColor: colors.card},
+  screen: {paddingTop: 8, backgroundColor: colors.card},
 }));

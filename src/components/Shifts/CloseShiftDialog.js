@@ -1,3 +1,4 @@
+import {DomainError} from '@tillwell/core';
 import {Banner} from 'common/Badge';
 import {ValueRow} from 'common/Card';
 import {
@@ -15,6 +16,16 @@ import {StyleSheet} from 'react-native';
 import {getDenominations} from 'services/shifts/denominations';
 import {cashCountSchema, sumCashCount} from 'services/shifts/schemas';
 import {CashDifferenceBadge} from './CashDifferenceBadge';
+
+/** A closing report is final, so an untouched form must not book the whole drawer as missing. */
+function assertCashCounted({counts, otherAmount}) {
+  if (otherAmount === null && counts.every(({count}) => count === null)) {
+    throw new DomainError(
+      'nothingCounted',
+      'counts and otherAmount are all null',
+    );
+  }
+}
 
 function CountTotals({form, shiftId}) {
   const {t, formatMoney} = useLocalization();
@@ -51,6 +62,7 @@ export function CloseShiftDialog({shiftId, isOwnShift, onClose}) {
       note: '',
     },
     async onSubmit(values) {
+      assertCashCounted(values);
       await closeShift({shiftId, ...values});
       onClose(true);
     },

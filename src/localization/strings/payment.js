@@ -31,7 +31,9 @@ export default {
     overpaid: 'The payments are more than the amount due. Remove one.',
     totalChanged:
       'A price, tax rate or discount has just changed. Check the new total.',
-    exchangeReason: 'An exchange takes items back.',
+    owedByCustomer: 'Customer pays',
+    owedToCustomer: 'Customer gets back',
+    exchangeReason: 'An exchange includes a refund.',
     errors: {
       giftCardEmpty: 'This gift card has no balance left.',
       giftCardAmountTooLarge: 'This gift card can cover {limit} at most.',
@@ -71,7 +73,9 @@ export default {
       'Die Zahlungen übersteigen den offenen Betrag. Entfernen Sie eine.',
     totalChanged:
       'Ein Preis, Steuersatz oder Rabatt hat sich gerade geändert. Prüfen Sie die neue Summe.',
-    exchangeReason: 'Bei einem Umtausch wird Ware zurückgenommen.',
+    owedByCustomer: 'Kunde zahlt',
+    owedToCustomer: 'Kunde erhält',
+    exchangeReason: 'Ein Umtausch enthält eine Erstattung.',
     errors: {
       giftCardEmpty: 'Dieser Gutschein hat kein Guthaben mehr.',
       giftCardAmountTooLarge: 'Dieser Gutschein deckt höchstens {limit}.',

@@ -136,7 +136,7 @@ export default {
     pay: 'Zahlen',
     payOut: 'Auszahlen',
     saveInvoice: 'Auf Rechnung',
-    invoiceMessage: '{total} wird später unter Verkäufe bezahlt.',
+    invoiceMessage: '{total} kassieren Sie später unter „Verkäufe“.',
     invoiceCustomerHint: 'Die Rechnung zeigt Name und Anschrift des Kunden.',
     invoiceDropsTenders:
       'Eine Rechnung wird später ganz bezahlt. Die bisher erfassten Zahlungen werden entfernt.',

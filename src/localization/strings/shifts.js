@@ -64,6 +64,7 @@ export default {
     trashReturn: 'Cash of a deleted order',
     cashCount: 'Cash count',
     errors: {
+      nothingCounted: 'Count the cash first. Enter 0 if the drawer is empty.',
       noOpenShift: 'Open a shift first.',
       shiftAlreadyClosed: 'This shift is already closed.',
     },
@@ -133,6 +134,8 @@ export default {
     trashReturn: 'Bargeld eines gelöschten Verkaufs',
     cashCount: 'Zählung',
     errors: {
+      nothingCounted:
+        'Zählen Sie zuerst das Bargeld. Geben Sie 0 ein, wenn die Lade leer ist.',
       noOpenShift: 'Öffnen Sie zuerst eine Schicht.',
       shiftAlreadyClosed: 'Diese Schicht ist bereits abgeschlossen.',
     },

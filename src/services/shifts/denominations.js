@@ -18,3 +18,8 @@ const DENOMINATIONS = {
 export function getDenominations(currency) {
   return [...(DENOMINATIONS[currency] ?? ONE_TWO_FIVE_SERIES)].reverse();
 }
+
+/** Undefined for a currency whose notes are not listed. */
+export function getLargestNote(currency) {
+  return DENOMINATIONS[currency] && Math.max(...DENOMINATIONS[currency]);
+}
