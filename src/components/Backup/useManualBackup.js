@@ -12,6 +12,10 @@ export function useManualBackup() {
       dispatch(backupSucceeded());
       showToast(t('backup.backupSaved'));
     },
-    onError: () => dispatch(backupFailed()),
+    onError() {
+      dispatch(backupFailed());
+      // The notice may be out of view, or already shown after a retry.
+      showToast(t('backup.failed'), {isError: true});
+    },
   });
 }

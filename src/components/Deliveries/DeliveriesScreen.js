@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {Avatar} from 'common/Avatar';
 import {Button} from 'common/Button';
 import {Tabs} from 'common/Chips';
 import {ListDetail, useSelection} from 'common/ListDetail';
@@ -36,6 +37,9 @@ function ReorderLists({query, selectedId, onSelect}) {
       renderItem={({item}) => (
         <ListRow
           title={item.supplierName ?? t('deliveries.noSupplier')}
+          leading={
+            <Avatar name={item.supplierName ?? t('deliveries.noSupplier')} />
+          }
           subtitle={t('deliveries.lowProductCount', {count: item.lines.length})}
           isSelected={item.id === selectedId}
           onPress={() => onSelect(item.id)}

@@ -18,12 +18,14 @@ import {useServiceMutation} from 'hooks/useService';
 import {useLocalization} from 'localization';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import {StyleSheet} from 'react-native';
+import {useLayout} from 'theme';
 
 const isQuantityValid = line => quantityField.safeParse(line.qty).success;
 const isCostValid = line => amountField.safeParse(line.unitCost).success;
 
 function DeliveryLine({line, onChange, onRemove}) {
   const {t, currencySymbol} = useLocalization();
+  const {isPhone} = useLayout();
   const {name, code, qty, unitCost} = line;
   return (
     <EditorLine name={name} description={code} onRemove={onRemove}>
@@ -39,7 +41,9 @@ function DeliveryLine({line, onChange, onRemove}) {
       <MoneyField
         isLabelHidden
         label={t('deliveries.costOf', {name})}
-        unit={t('deliveries.perUnit', {currencySymbol})}
+        unit={
+          isPhone ? currencySymbol : t('deliveries.perUnit', {currencySymbol})
+        }
         value={unitCost}
         error={isCostValid(line) ? undefined : t('errors.invalidAmount')}
         onChange={value => onChange({unitCost: value})}
@@ -168,4 +172,7 @@ export function ReceiveGoodsScreen() {
   );
 }
 
-const styles = StyleSheet.create({quantity: {width: 112}, cost: {width: 148}});
+const styles = StyleSheet.create({
+  quantity: {width: 112},
+  cost: {width: 196, flexShrink: 1},
+});

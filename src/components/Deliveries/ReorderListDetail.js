@@ -62,6 +62,7 @@ export function ReorderListDetail({list, onBack}) {
     <>
       <ScreenHeader title={supplierName} onBack={onBack}>
         <DocumentActions
+          hasCsv={false}
           isCompact={isPhone}
           isDisabled={!canOrder}
           getDocument={getDocument}

@@ -53,7 +53,7 @@ export function EditorLine({name, description, onRemove, children}) {
           </Text>
         ) : null}
       </Column>
-      <Row align="flex-start">
+      <Row align="flex-start" style={styles.fields}>
         {children}
         {onRemove && (
           <IconButton
@@ -82,5 +82,6 @@ const useStyles = createStyles(({colors}) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
+  fields: {maxWidth: '100%'},
   name: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
 }));

@@ -153,4 +153,4 @@ export function CountSheet({draft: {lines}, setLines, onReview}) {
   );
 }
 
-const styles = StyleSheet.create({count: {width: 120}});
+const styles = StyleSheet.create({count: {width: 104}});

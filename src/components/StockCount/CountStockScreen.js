@@ -1,5 +1,6 @@
 import {Screen, ScreenHeader} from 'common/Screen';
 import {QueryState} from 'common/States';
+import {Text} from 'common/Text';
 import {showToast} from 'common/toasts';
 import {LineDraftScreen, useLineDraft} from 'components/ProductEntry/LineDraft';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
@@ -35,7 +36,14 @@ function CountReview({draft, closeDraft}) {
   return (
     <QueryState query={query}>
       {lines => (
-        <CountDifferences lines={lines} action={action} error={error} />
+        <CountDifferences
+          toolbar={
+            <Text color="textSecondary">{t('stockCounts.reviewHint')}</Text>
+          }
+          lines={lines}
+          action={action}
+          error={error}
+        />
       )}
     </QueryState>
   );
@@ -51,7 +59,6 @@ export function CountStockScreen() {
       <Screen>
         <ScreenHeader
           title={t('stockCounts.differences')}
-          subtitle={t('stockCounts.reviewHint')}
           onBack={() => setIsReviewing(false)}
         />
         <CountReview {...lineDraft} />
