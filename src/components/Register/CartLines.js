@@ -4,7 +4,7 @@ import {Column} from 'common/Stack';
 import {Text} from 'common/Text';
 import {useLocalization} from 'localization';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import {memo, useEffect, useRef} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import {selectLastAddition, selectLines} from 'store/cart/slice';
@@ -29,14 +29,15 @@ function EmptyCart() {
   );
 }
 
-/** Scrolls to a line that was just appended. It is a component of its own so that the list does not render with it. */
+/** Scrolls to a line that is appended while the list is shown. It is a component of its own so that the list does not render with it. */
 function AutoScroll({listRef, lastLineId}) {
   const addition = useSelector(selectLastAddition);
+  const [initialAddition] = useState(addition);
   useEffect(() => {
-    if (addition?.lineId === lastLineId) {
+    if (addition !== initialAddition && addition?.lineId === lastLineId) {
       listRef.current?.scrollToEnd({animated: false});
     }
-  }, [addition, lastLineId, listRef]);
+  }, [addition, initialAddition, lastLineId, listRef]);
   return null;
 }
 
