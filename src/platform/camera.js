@@ -40,11 +40,25 @@ function CodeScanner({isActive, onCode, style}) {
   ) : null;
 }
 
-export const camera = {
-  CodeScanner,
-  async requestAccess() {
-    return Camera.getAvailableCameraDevices().length > 0
-      ? Camera.requestCameraPermission()
-      : 'unavailable';
-  },
-};
+/**
+ * Prompts once per run of the app. On Android each request, even one that shows no prompt,
+ * ends with a foreground event, on which the scanner asks for access again.
+ */
+export function createCamera() {
+  let permissionRequest = null;
+  return {
+    CodeScanner,
+    async requestAccess() {
+      if (Camera.getAvailableCameraDevices().length === 0) {
+        return 'unavailable';
+      }
+      permissionRequest ??= Camera.requestCameraPermission();
+      await permissionRequest;
+      return Camera.getCameraPermissionStatus() === 'granted'
+        ? 'granted'
+        : 'denied';
+    },
+  };
+}
+
+export const camera = createCamera();

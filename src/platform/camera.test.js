@@ -1,13 +1,14 @@
 import {render, screen} from '@testing-library/react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {Camera} from 'react-native-vision-camera';
-import {camera} from './camera';
+import {camera, createCamera} from './camera';
 import {photoPicker} from './photoPicker';
 
 jest.mock('react-native-vision-camera', () => {
   const FakeCamera = Object.assign(() => null, {
     getAvailableCameraDevices: jest.fn(),
-    requestCameraPermission: jest.fn(),
+    getCameraPermissionStatus: jest.fn(),
+    requestCameraPermission: jest.fn(async () => 'denied'),
   });
   return {
     Camera: FakeCamera,
@@ -39,6 +40,27 @@ test('access is unavailable without a camera', async () => {
   expect(await camera.requestAccess()).toBe('unavailable');
 });
 
+test('a refusal is not followed by another request', async () => {
+  const {requestAccess} = createCamera();
+  Camera.requestCameraPermission.mockClear();
+  // Android reports this status after the first refusal.
+  Camera.getCameraPermissionStatus.mockReturnValue('not-determined');
+  await requestAccess();
+
+  expect(await requestAccess()).toBe('denied');
+  expect(Camera.requestCameraPermission).toHaveBeenCalledTimes(1);
+});
+
+test("access that was granted in the system's settings is noticed", async () => {
+  const {requestAccess} = createCamera();
+  Camera.getCameraPermissionStatus.mockReturnValue('denied');
+  await requestAccess();
+
+  Camera.getCameraPermissionStatus.mockReturnValue('granted');
+
+  expect(await requestAccess()).toBe('granted');
+});
+
 test.each([
   [['front', 'back'], 'back'],
   [['front'], 'front'],
@@ -67,14 +89,14 @@ test('a photo from iOS becomes a JPEG data URI', async () => {
 });
 
 test('a dismissed photo picker returns null', async () => {
-  Camera.requestCameraPermission.mockResolvedValue('granted');
+  Camera.getCameraPermissionStatus.mockReturnValue('granted');
   launchCamera.mockResolvedValue({didCancel: true});
 
   expect(await photoPicker.pickPhoto({source: 'camera'})).toBeNull();
 });
 
 test('taking a photo is refused without camera access', async () => {
-  Camera.requestCameraPermission.mockResolvedValue('denied');
+  Camera.getCameraPermissionStatus.mockReturnValue('denied');
 
   await expect(photoPicker.pickPhoto({source: 'camera'})).rejects.toMatchObject(
     {

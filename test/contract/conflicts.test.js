@@ -152,6 +152,22 @@ describeHosts(shop => {
     expect(body.records.users).toEqual([owner]);
   });
 
+  test('the currency cannot change once an order exists', async () => {
+    const {client, factory} = shop.owner;
+    await storeMutations(first.client, [
+      first.factory.createSale(createItems()),
+    ]);
+    const [store] = await pullRows(client, 'stores');
+    const edit = factory.createMutation('store', {
+      stores: [{...store, currency: 'CHF', updatedAt: store.updatedAt + 1}],
+    });
+
+    const {body} = await client.post('/sync', {mutations: [edit]});
+
+    expect(body.results).toMatchObject([{status: 409, code: 'currencyLocked'}]);
+    expect(body.records.stores).toEqual([store]);
+  });
+
   test("a manager's recovery stores another device's sale", async () => {
     const sale = first.factory.createSale(createItems());
 

@@ -93,9 +93,9 @@ function acceptMutation(mutation, orderIds, context) {
   let conflict = null;
   for (const [table, tableRows] of Object.entries(mutation.rows)) {
     if (isRecordTable(table)) {
-      const {winners, isOwnerKept} = records.mergeRecords(table, tableRows);
-      rows[table] = winners;
-      conflict = isOwnerKept ? 'lastOwner' : conflict;
+      const merge = records.mergeRecords(table, tableRows);
+      rows[table] = merge.winners;
+      conflict ??= merge.conflict;
     } else {
       rows[table] = tableRows;
       tableRows.forEach(row => takenRowIds[table].add(row.id));
@@ -217,6 +217,7 @@ export function planPush({batch, state, access, isRecovery, now, createId}) {
     ),
     records: createRecordMerge({
       storedRecords: state.records,
+      hasMoneyRows: state.hasMoneyRows,
       role: access.role,
       isRecovery,
       now,

@@ -37,6 +37,7 @@ export function isStockAdjustment(move) {
  * - `recordIds` by record table, whose rows become `state.records` (for `users`, all rows)
  * - `orderIds`, whose rows in `orders` and ORDER_LEDGER_TABLES become `state.ledger`
  * - `adjustedProductIds`, whose moves that pass isStockAdjustment become `state.adjustments`
+ * With `recordIds.stores`, `state.hasMoneyRows` says whether an order or a gift card entry exists.
  */
 export function getPushLookups(batch) {
   const mutations = batch.flatMap(entry => entry.mutation ?? []);

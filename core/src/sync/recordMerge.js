@@ -11,6 +11,12 @@ function clampVersion(record, stored, now) {
     : record;
 }
 
+function changesCurrency(store, storesById) {
+  // A first upload may deliver the store's current version after its orders.
+  const stored = storesById.get(store.id);
+  return stored !== undefined && stored.currency !== store.currency;
+}
+
 function removesLastOwner(user, usersById) {
   const users = [...usersById.values()];
   return (
@@ -20,7 +26,13 @@ function removesLastOwner(user, usersById) {
 }
 
 /** Tracks the current version of each record while a batch is decided. */
-export function createRecordMerge({storedRecords, role, isRecovery, now}) {
+export function createRecordMerge({
+  storedRecords,
+  hasMoneyRows,
+  role,
+  isRecovery,
+  now,
+}) {
   const currentByTable = Object.fromEntries(
     RECORD_TABLES.map(table => [table, indexById(storedRecords[table] ?? [])]),
   );
@@ -44,27 +56,36 @@ export function createRecordMerge({storedRecords, role, isRecovery, now}) {
     return isNewerVersion(candidate, stored) ? candidate : null;
   }
 
+  /** Returns the code of the rule that `version` would break, or null. */
+  function findConflict(table, version) {
+    if (table === 'users' && removesLastOwner(version, currentByTable.users)) {
+      return 'lastOwner';
+    }
+    const isCurrencyLocked =
+      table === 'stores' &&
+      hasMoneyRows &&
+      changesCurrency(version, currentByTable.stores);
+    return isCurrencyLocked ? 'currencyLocked' : null;
+  }
+
   return {
     getCurrent: (table, id) => currentByTable[table].get(id),
 
-    /** Returns the `winners` among `records`, and whether one would have left no owner. */
+    /** Returns the `winners` among `records`, and the `conflict` code of a refused one, or null. */
     mergeRecords(table, records) {
       const winners = [];
-      let isOwnerKept = false;
+      let conflict = null;
       for (const record of records) {
         const version = chooseVersion(table, record);
-        if (
-          version &&
-          table === 'users' &&
-          removesLastOwner(version, currentByTable.users)
-        ) {
-          isOwnerKept = true;
+        const code = version && findConflict(table, version);
+        if (code) {
+          conflict = code;
         } else if (version) {
           currentByTable[table].set(version.id, version);
           winners.push(version);
         }
       }
-      return {winners, isOwnerKept};
+      return {winners, conflict};
     },
   };
 }

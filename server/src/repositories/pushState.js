@@ -4,6 +4,8 @@ import {selectRowSets} from '../database/rowSets.js';
 import {selectLastMutation} from './readMutations.js';
 import {mapTables, selectRows, whereAny} from './rows.js';
 
+const MONEY_TABLES = ['orders', 'giftCardEntries'];
+
 const getIds = rows => rows.map(row => row.id);
 
 function selectStoredIds(transaction, tableName, ids) {
@@ -39,6 +41,9 @@ export async function loadPushState(transaction, lookups) {
     ledger: mapTables(['orders', ...ORDER_LEDGER_TABLES], table =>
       selectLedgerRows(transaction, table, orderIds),
     ),
+    moneyRows: mapTables(recordIds.stores ? MONEY_TABLES : [], table =>
+      transaction(SYNCED_TABLES[table].name).select('id').limit(1),
+    ),
     movesWithoutOrder: whereAny(
       selectRows(transaction, 'stockMoves').whereNull('order_id'),
       'product_id',
@@ -53,6 +58,7 @@ export async function loadPushState(transaction, lookups) {
       getIds(rowSets.takenRows[table]),
     ),
     records: rowSets.records,
+    hasMoneyRows: Object.values(rowSets.moneyRows).flat().length > 0,
     ledger: rowSets.ledger,
     adjustments: rowSets.movesWithoutOrder.filter(isStockAdjustment),
   };

@@ -11,6 +11,7 @@ import {useSyncAction} from 'components/Sync/useSyncAction';
 import {usePermission, useShop} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Coins from 'lucide-react-native/icons/coins';
 import Gift from 'lucide-react-native/icons/gift';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
@@ -29,8 +30,10 @@ const KIND_ICONS = {
   orderWaiting: Hourglass,
   rejected: TriangleAlert,
   lastOwner: UserRound,
+  currencyLocked: Coins,
   orderOverpaid: ReceiptText,
   orderOverRefunded: Undo2,
+  orderTrashedConcurrently: ReceiptText,
   giftCardOverdrawn: Gift,
   giftCardIssuedTwice: Gift,
   promoCodeOverused: TicketPercent,

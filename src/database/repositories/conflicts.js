@@ -15,6 +15,12 @@ const EXCESS_REFUND_AMOUNT = `SUM((
   WHERE refundLines.orderId = orderLines.orderId AND orderLineId = orderLines.id
 ) - total)`;
 
+/** What a host booked because the trashing register lacked rows of the order. A recovery's corrections net to 0. */
+const STOCK_CORRECTED_AFTER_TRASH = `(
+  SELECT SUM(delta) FROM stockMoves WHERE orderId = subjectId AND reason = 'order_correction'
+    AND +mutationSequence > (SELECT MIN(+mutationSequence) FROM trashRecords WHERE orderId = subjectId)
+)`;
+
 const ORDER_LABEL = '(SELECT printedNumber FROM orders WHERE id = subjectId)';
 const GIFT_CARD_LABEL = '(SELECT code FROM giftCards WHERE id = subjectId)';
 const GIFT_CARD_BALANCE =
@@ -23,6 +29,7 @@ const GIFT_CARD_BALANCE =
 /**
  * SQL fragments over `subjectId`. `subjects` maps a table to the column that names the
  * subject, and `events` are the rows involved; `latest` is the last of them.
+ * `rowFilter` limits the rows of `subjects` that can start the conflict.
  */
 const CONFLICTS = {
   orderOverpaid: {
@@ -41,6 +48,14 @@ const CONFLICTS = {
       AND EXISTS ${selectExcessRefund('subjectId', '1')}`,
     label: ORDER_LABEL,
     amount: selectExcessRefund('subjectId', EXCESS_REFUND_AMOUNT),
+  },
+  orderTrashedConcurrently: {
+    subjects: {stockMoves: 'orderId'},
+    rowFilter: "reason = 'order_correction'",
+    events: 'trashRecords WHERE orderId = subjectId',
+    condition: `${STOCK_CORRECTED_AFTER_TRASH} <> 0`,
+    label: ORDER_LABEL,
+    amount: '(SELECT SUM(amount) FROM payments WHERE orderId = subjectId)',
   },
   giftCardOverdrawn: {
     subjects: {giftCardEntries: 'giftCardId'},
@@ -74,13 +89,14 @@ export async function addReviewCandidates(
   transaction,
   {tables, firstSequence},
 ) {
-  for (const [kind, {subjects, condition}] of Object.entries(CONFLICTS)) {
+  for (const [kind, conflict] of Object.entries(CONFLICTS)) {
+    const {subjects, rowFilter = '1', condition} = conflict;
     const selects = Object.entries(subjects)
       .filter(([table]) => tables.has(table))
       .map(
         ([table, column]) =>
           `SELECT DISTINCT ${column} AS subjectId FROM ${table} INDEXED BY ${table}ByMutation
-          WHERE mutationSequence >= ?`,
+          WHERE mutationSequence >= ? AND ${rowFilter}`,
       );
     if (selects.length > 0) {
       // LIMIT keeps SQLite from evaluating the condition before DISTINCT.

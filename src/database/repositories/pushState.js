@@ -2,6 +2,7 @@ import {ORDER_LEDGER_TABLES} from '@tillwell/core';
 import {findMutationHeaders} from '../applyMutations';
 import {decodeRow, findRows, getColumnList} from '../rows';
 import {queryByValues} from '../sql';
+import {hasMoneyRows} from './device';
 
 async function mapTables(idsByTable, load) {
   const result = {};
@@ -54,6 +55,8 @@ export async function loadPushState(executor, lookups) {
     records: await mapTables(lookups.recordIds, (table, ids) =>
       findRecords(executor, table, ids),
     ),
+    hasMoneyRows:
+      'stores' in lookups.recordIds && (await hasMoneyRows(executor)),
     ...(await loadCorrectionState(executor, lookups)),
   };
 }

@@ -16,6 +16,9 @@ export default {
       orderWaiting: '{action} is waiting',
       rejected: '{action} was refused',
       lastOwner: 'Change to the last owner was undone',
+      currencyLocked: 'Change of currency was undone',
+      orderTrashedConcurrently:
+        'Order {label} was deleted while another register changed it',
       orderOverpaid: 'Order {label} was paid more than once',
       orderOverRefunded: 'Order {label} was refunded too much',
       giftCardOverdrawn: 'Gift card {label} is overdrawn',
@@ -34,6 +37,10 @@ export default {
         'The server found it faulty and keeps it outside the books, so only the register that made it counts it. Enter it again on another register if it is still needed.',
       lastOwner:
         'The shop would have been left without an owner. Make someone else an owner first.',
+      currencyLocked:
+        'Another register had already taken money, so the shop keeps its currency and the settings saved with it. Check the sales made here since the change.',
+      orderTrashedConcurrently:
+        'The other register took payment for it, refunded it or deleted it too before they had synced. It counts in no report. The amount shown was paid and not refunded: check the drawers, and ring the sale up again if the customer kept the goods.',
       orderOverpaid:
         'Two registers took payment before they had synced. Both payments are recorded, and the stock counts once. Give the amount shown back to the customer.',
       orderOverRefunded:
@@ -96,6 +103,9 @@ export default {
       orderWaiting: '{action} wartet',
       rejected: '{action} wurde abgelehnt',
       lastOwner: 'Änderung am letzten Inhaber wurde zurückgenommen',
+      currencyLocked: 'Wechsel der Währung wurde zurückgenommen',
+      orderTrashedConcurrently:
+        'Verkauf {label} wurde gelöscht, während eine andere Kasse ihn änderte',
       orderOverpaid: 'Verkauf {label} wurde mehrfach bezahlt',
       orderOverRefunded: 'Für Verkauf {label} wurde zu viel erstattet',
       giftCardOverdrawn: 'Gutschein {label} ist überzogen',
@@ -114,6 +124,10 @@ export default {
         'Der Server hält den Vorgang für fehlerhaft und verwahrt ihn außerhalb der Bücher. Er zählt nur auf der Kasse, die ihn erfasst hat. Erfassen Sie ihn bei Bedarf an einer anderen Kasse neu.',
       lastOwner:
         'Das Geschäft hätte sonst keinen Inhaber mehr. Machen Sie zuerst jemand anderen zum Inhaber.',
+      currencyLocked:
+        'Eine andere Kasse hatte schon kassiert, daher bleiben die Währung und die damit gespeicherten Einstellungen wie zuvor. Prüfen Sie die Verkäufe dieser Kasse seit dem Wechsel.',
+      orderTrashedConcurrently:
+        'Die andere Kasse hat ihn vor dem Abgleich kassiert, erstattet oder ebenfalls gelöscht. Er zählt in keinem Bericht. Der angezeigte Betrag wurde bezahlt und nicht erstattet: Prüfen Sie die Kassenbestände, und erfassen Sie den Verkauf neu, wenn die Ware verkauft bleibt.',
       orderOverpaid:
         'Zwei Kassen haben vor dem Abgleich kassiert. Beide Zahlungen sind gebucht, der Bestand zählt einmal. Geben Sie den angezeigten Betrag zurück.',
       orderOverRefunded:

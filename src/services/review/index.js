@@ -1,7 +1,6 @@
 import {
   getMutationAmount,
   getOrderIds,
-  HOUR_MS,
   indexById,
   MAX_LISTED_REJECTIONS,
   MUTATION_TYPES,
@@ -14,9 +13,8 @@ import {
   unblockMutations,
 } from 'database/repositories/syncQueue';
 import {findRows} from 'database/rows';
+import {CLOCK_TOLERANCE_MS} from '../clockTolerance';
 
-/** Registers' clocks may differ by this much before an order counts as dated in the future. */
-const CLOCK_TOLERANCE_MS = HOUR_MS;
 const MAX_FUTURE_ORDERS = 100;
 
 /** A manager approves what a cashier may not; the rest takes the role that the action needs. */
@@ -51,15 +49,12 @@ function describeBlockedEntry({blockCode, mutation}) {
   };
 }
 
-const REJECTION_KINDS = {
-  403: 'blockedElsewhere',
-  409: 'lastOwner',
-  422: 'rejected',
-};
+/** The kind of a 409 is its code. */
+const REJECTION_KINDS = {403: 'blockedElsewhere', 422: 'rejected'};
 
 function describeRejection({id, status, type, userId, amount, ...rejection}) {
   return {
-    kind: REJECTION_KINDS[status],
+    kind: REJECTION_KINDS[status] ?? rejection.code,
     reviewKey: `mutation:${id}`,
     subjectId: id,
     createdAt: rejection.createdAt,

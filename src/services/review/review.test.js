@@ -63,6 +63,68 @@ test('a unit refunded on two registers keeps both refunds and returns to stock o
   expect(await client.getStock(product)).toBe(10);
 });
 
+test('an invoice that one register trashes while another takes its payment is listed', async () => {
+  const orderId = await host.saveInvoice([{product, qty: 2}]);
+  await synchronizeAll(client);
+
+  await host.trashOrder(orderId);
+  await client.services.sales.payInvoice({
+    actorId: client.ownerId,
+    orderId,
+    tenders: [payCash(2000)],
+  });
+  await synchronizeAll(client);
+
+  await expectItemOnBoth({
+    kind: 'orderTrashedConcurrently',
+    orderId,
+    amount: 2000,
+  });
+});
+
+test('an order that one register trashes while another refunds it is listed', async () => {
+  const orderId = await host.sell([{product, qty: 3}]);
+  await synchronizeAll(client);
+
+  await host.refundLine(orderId);
+  await client.trashOrder(orderId);
+  await synchronizeAll(client);
+
+  await expectItemOnBoth({
+    kind: 'orderTrashedConcurrently',
+    orderId,
+    amount: 2000,
+  });
+});
+
+test('trashing an order whose conflict has synced adds no item', async () => {
+  const orderId = await host.sell([{product}]);
+  await runOnBoth(device => device.refundLine(orderId));
+
+  await client.trashOrder(orderId);
+  await synchronizeAll(client);
+
+  await expectItemOnBoth({kind: 'orderOverRefunded'});
+});
+
+test("a change of currency after another register's first sale is undone and listed", async () => {
+  await host.sell([{product}]);
+
+  await client.updateStore({currency: 'EUR'});
+  await synchronizeAll(client);
+
+  expect(client.selectRows('stores')).toMatchObject([{currency: 'USD'}]);
+  expect(await listItems(client)).toMatchObject([{kind: 'currencyLocked'}]);
+});
+
+test('a change of currency that precedes the first sale holds', async () => {
+  await client.updateStore({currency: 'EUR'});
+  await client.sell([{product}]);
+  await synchronizeAll(client);
+
+  expect(host.selectRows('stores')).toMatchObject([{currency: 'EUR'}]);
+});
+
 test('an overdrawn gift card is listed until it is topped up', async () => {
   const id = await host.issueGiftCard('CARD', 1500);
   await runOnBoth(device =>

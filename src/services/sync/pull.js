@@ -9,9 +9,8 @@ import {
 import {updateDevice} from 'database/repositories/device';
 import {getHost, updateHost} from 'database/repositories/hostState';
 import {listRecords} from 'database/repositories/records';
+import {yieldToEventLoop} from '../yieldToEventLoop';
 import {createBatchSize} from './batchSize';
-
-const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve));
 
 async function storeMutations(transaction, mutations, now) {
   const storedMutations = await applyMutations(transaction, mutations, {
