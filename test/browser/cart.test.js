@@ -20,6 +20,26 @@ test('a line that is swiped away comes back with Undo', async () => {
   await register.expectTotal('$14.00');
 });
 
+test('a long cart scrolls to the line that is added', async () => {
+  const {page, shop, register} = await openRegister();
+  for (let index = 0; index < 20; index += 1) {
+    const product = await shop.addProduct({name: `Yarn ${index}`});
+    await page.evaluate(
+      payload =>
+        window.tillwell.store.dispatch({type: 'cart/productAdded', payload}),
+      {product},
+    );
+  }
+
+  await register.addProduct('Jam');
+
+  await waitForAssertion(async () => {
+    const {y, height} = await register.getLine('Jam').boundingBox();
+    const footerBox = await page.getByTestId('order-discount').boundingBox();
+    expect(y + height).toBeLessThanOrEqual(footerBox.y);
+  });
+});
+
 test('a typed quantity is checked beside its field', async () => {
   const {page, register} = await openRegister();
   await register.addProduct('Tea');

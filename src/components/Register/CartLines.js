@@ -4,11 +4,12 @@ import {Column} from 'common/Stack';
 import {Text} from 'common/Text';
 import {useLocalization} from 'localization';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import {memo, useEffect, useRef, useState} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
-import {selectLastAddition, selectLines} from 'store/cart/slice';
+import {selectLines} from 'store/cart/slice';
 import {CartLine} from './CartLine';
+import {useNewAddition} from './useNewAddition';
 
 const UNANCHORED_SCROLLING = {disabled: true};
 // The list measures every drawn line at each addition. This still draws an appended line before it scrolls in.
@@ -31,13 +32,12 @@ function EmptyCart() {
 
 /** Scrolls to a line that is appended while the list is shown. It is a component of its own so that the list does not render with it. */
 function AutoScroll({listRef, lastLineId}) {
-  const addition = useSelector(selectLastAddition);
-  const [initialAddition] = useState(addition);
+  const addition = useNewAddition();
   useEffect(() => {
-    if (addition !== initialAddition && addition?.lineId === lastLineId) {
+    if (addition?.lineId === lastLineId) {
       listRef.current?.scrollToEnd({animated: false});
     }
-  }, [addition, initialAddition, lastLineId, listRef]);
+  }, [addition, lastLineId, listRef]);
   return null;
 }
 

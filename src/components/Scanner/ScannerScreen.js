@@ -4,21 +4,20 @@ import {useIsDialogOpen} from 'common/dialogs/context';
 import {ScreenBody, ScreenHeader} from 'common/Screen';
 import {Column} from 'common/Stack';
 import {CartLayout} from 'components/Register/CartLayout';
+import {useNewAddition} from 'components/Register/useNewAddition';
 import {useLocalization} from 'localization';
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {selectLastAddition, selectLine} from 'store/cart/slice';
+import {selectLine} from 'store/cart/slice';
 import {CodeReader} from './CodeReader';
 import {useScanHandler} from './useScanHandler';
 
 /** Confirms the latest product that was added while the camera is open. */
 function AdditionNotice() {
   const {t, formatNumber} = useLocalization();
-  const addition = useSelector(selectLastAddition);
+  const addition = useNewAddition();
   const line = useSelector(state => selectLine(state, addition?.lineId));
-  const [initialAddition] = useState(addition);
-  return line && addition !== initialAddition ? (
+  return line ? (
     <Column role="status">
       <Banner
         tone="success"

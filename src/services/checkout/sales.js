@@ -47,9 +47,6 @@ export function createSalesService({database, platform, runAction, authorize}) {
   }
 
   return {
-    /** Null for a cart that has not become an order. */
-    getOrderStatus: ({orderId}) => getOrderStatus(database, orderId),
-
     /** Needs no actor, as the stored cart is checked before anyone signs in. */
     getCartReferences: request =>
       database.read(executor =>
