@@ -24,6 +24,11 @@
         font: 16px Poppins-Regular, sans-serif;
         text-align: center;
       }
+      /* A device keeps the layout of a covered screen. With display: none, its lists would measure each row as 0 and draw them all. */
+      [role='main'] [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
