@@ -19,7 +19,6 @@ jest.mock(
 
 const TABLET = {width: 1280, height: 800, scale: 1, fontScale: 1};
 const FIND_OPTIONS = {timeout: 30000};
-const TEST_TIMEOUT_MS = 180_000;
 
 /** Each rail section, with text that appears once its data has loaded. */
 const SECTION_TEXTS = {
@@ -48,7 +47,12 @@ async function findText(text) {
   return element;
 }
 
-const press = element => act(async () => fireEvent.press(element));
+/** Does not await the handler, which may resolve only when its dialog closes. */
+function press(element) {
+  return act(async () => {
+    fireEvent.press(element);
+  });
+}
 
 async function pressTestId(testId) {
   await waitFor(
@@ -93,25 +97,21 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test(
-  'signing in, a dialog, a sale and each rail section log no error',
-  async () => {
-    const logError = jest.spyOn(console, 'error');
-    Dimensions.set({window: TABLET, screen: TABLET});
-    const shop = await createStockedShop();
-    jest.useFakeTimers();
-    render(<App platform={shop.platform} />);
+test('signing in, a dialog, a sale and each rail section log no error', async () => {
+  const logError = jest.spyOn(console, 'error');
+  Dimensions.set({window: TABLET, screen: TABLET});
+  const shop = await createStockedShop();
+  jest.useFakeTimers();
+  render(<App platform={shop.platform} />);
 
-    await signIn();
-    await openAndCloseDialog();
-    await completeSale();
-    for (const [name, text] of Object.entries(SECTION_TEXTS)) {
-      await press(screen.getByRole('tab', {name}));
-      await findText(text);
-    }
+  await signIn();
+  await openAndCloseDialog();
+  await completeSale();
+  for (const [name, text] of Object.entries(SECTION_TEXTS)) {
+    await press(screen.getByRole('tab', {name}));
+    await findText(text);
+  }
 
-    expect(shop.selectRows('orders')).toMatchObject([{total: 400}]);
-    expect(logError).not.toHaveBeenCalled();
-  },
-  TEST_TIMEOUT_MS,
-);
+  expect(shop.selectRows('orders')).toMatchObject([{total: 400}]);
+  expect(logError).not.toHaveBeenCalled();
+});

@@ -47,7 +47,7 @@ async function openHost(context) {
   return {...shop, page, managerId: await shop.addUser('manager')};
 }
 
-/** Both devices pay one invoice, refund one unit and spend one card while the host is down. */
+/** While the host is down, both devices pay one invoice, spend one card and delete one order. */
 async function createConflicts(host, client) {
   const actorId = host.ownerId;
   const product = await host.addProduct({
@@ -62,6 +62,7 @@ async function createConflicts(host, client) {
   });
   const giftCardId = await host.issueGiftCard('WINTER-25', 1500);
   const orderId = await host.saveInvoice([{product}]);
+  const trashedOrderId = await host.sell([{product: tea}]);
   await client.services.sync.synchronizeNow();
   await host.services.host.stopListening();
   for (const device of [host, client]) {
@@ -73,6 +74,7 @@ async function createConflicts(host, client) {
     await device.sell([{product: tea}], {
       tenders: [payGiftCard(giftCardId, 1200)],
     });
+    await device.trashOrder(trashedOrderId);
   }
   // The manager has never signed in on the client, so this needs approval.
   await client.services.products.saveProduct({
