@@ -3,6 +3,7 @@ import {useToday} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import {formatDateRange, getPresetRanges} from 'localization/dateRanges';
 import Calendar from 'lucide-react-native/icons/calendar';
+import {useFormState, useWatch} from 'react-hook-form';
 import {z} from 'zod';
 import {Button} from './Button';
 import {ChipGroup} from './Chips';
@@ -37,6 +38,9 @@ function DateRangeDialog({value, isOptional, onClose}) {
     defaultValues: value ?? presetRanges.today,
     onSubmit: onClose,
   });
+  const enteredRange = useWatch({control: form.control});
+  const {isDirty} = useFormState({control: form.control});
+  const shownRange = isDirty ? enteredRange : value;
 
   return (
     <FormDialog
@@ -52,8 +56,8 @@ function DateRangeDialog({value, isOptional, onClose}) {
         }))}
         value={names.find(
           name =>
-            ranges[name]?.startDate === value?.startDate &&
-            ranges[name]?.endDate === value?.endDate,
+            ranges[name]?.startDate === shownRange?.startDate &&
+            ranges[name]?.endDate === shownRange?.endDate,
         )}
         onChange={name => onClose(ranges[name])}
       />
