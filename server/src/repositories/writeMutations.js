@@ -24,15 +24,20 @@ function addColumnValues(columns, rows) {
   }));
 }
 
-/** Binds one array per column, so the statement has the same size for any number of rows. */
+/**
+ * Binds one JSON array per column, so the statement has the same size for any number
+ * of rows. JSON.stringify is several times faster than the driver's array encoding.
+ */
 function buildInsert(transaction, tableName, columns, {shouldReplace} = {}) {
   const names = columns.map(column => column.name);
-  const arrays = columns.map(column => `?::${column.sqlType}[]`);
+  const casts = columns.map(({name, sqlType}) => `${name}::${sqlType}`);
+  const arrays = columns.map(() => 'json_array_elements_text(?)');
   const assignments = names.map(name => `${name} = excluded.${name}`);
   return transaction.raw(
-    `INSERT INTO ${tableName} (${names}) SELECT * FROM unnest(${arrays})
+    `INSERT INTO ${tableName} (${names})
+    SELECT ${casts} FROM ROWS FROM (${arrays}) AS input (${names})
     ${shouldReplace ? `ON CONFLICT (id) DO UPDATE SET ${assignments}` : ''}`,
-    columns.map(column => column.values),
+    columns.map(column => JSON.stringify(column.values)),
   );
 }
 

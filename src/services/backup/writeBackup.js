@@ -11,8 +11,8 @@ import {
   updateChecksum,
 } from './format';
 
-/** A sale waits for at most one page. */
-const MUTATIONS_PER_PAGE = 100;
+/** A sale or a tap waits for at most one page, which takes about one frame without a JIT. */
+const MUTATIONS_PER_PAGE = 25;
 
 async function readSummary(executor, storeId) {
   if ((await getStore(executor))?.id !== storeId) {
