@@ -1,3 +1,4 @@
+import {failService} from '../screenshots/serviceFaults';
 import {payCard, TEST_PINS} from '../shopFixture';
 import {VIEWPORTS} from './devices';
 import {openRegister} from './openRegister';
@@ -89,6 +90,17 @@ test('a double tap on Complete does not close the receipt', async () => {
 
   expect(await isNextButtonDisabled(payment.completeButton, 'done')).toBe(true);
   await receipt.finish();
+});
+
+test('a receipt that fails to load says that the sale is saved', async () => {
+  const {page, register, payment} = await openRegister();
+  await register.addProduct('Tea');
+  await register.pay();
+  await failService(page, 'receipts', 'getReceipt');
+
+  await payment.complete();
+
+  await expectText(page.getByRole('main'), 'Everything is saved');
 });
 
 test('a failed write saves nothing, keeps the cart and its tenders, and can be retried', async () => {

@@ -55,6 +55,9 @@ defineTour(
     await page.getByRole('textbox', {name: t('register.search')}).fill('tea');
     await capture('register');
 
+    // A restart empties the query cache.
+    await tour.restart();
+    await signInAs('owner');
     await stallService(page, 'orders', 'listOrders');
     await tour.openSection('Orders');
     await capture('orders-loading');

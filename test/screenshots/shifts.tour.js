@@ -39,6 +39,7 @@ defineTour(
     await page.getByRole('dialog').getByRole('textbox').nth(2).fill('8');
     await capture('close-dialog');
     await clickButton('shifts.closeShift');
+    await page.getByText(t('shifts.countedCash')).nth(1).waitFor();
     await capture('closed');
     if (!isWide) {
       await clickButton('common.back');

@@ -11,6 +11,7 @@ import {useRef} from 'react';
 import {useLayout} from 'theme';
 import {InvoiceActions} from './InvoiceActions';
 import {ReceiptActions} from './ReceiptActions';
+import {ReceiptError} from './ReceiptError';
 import {CashDue, ReceiptOutcome} from './ReceiptOutcome';
 import {LongReceiptPreview, ReceiptPreview} from './ReceiptPreview';
 
@@ -72,7 +73,6 @@ function ReceiptContent({receipt, orderId, refundId, isNewSale, onDone}) {
 
 /** `isNewSale` marks a payment or refund that was just made, whose change is still owed. */
 export function ReceiptScreen({navigation, route}) {
-  const {t} = useLocalization();
   const {orderId, refundId, isNewSale = false} = route.params;
   const query = useServiceQuery('receipts', 'getReceipt', {orderId, refundId});
 
@@ -85,11 +85,17 @@ export function ReceiptScreen({navigation, route}) {
     }
   }
 
+  if (query.isError) {
+    return (
+      <ReceiptError
+        isNewSale={isNewSale}
+        onRetry={query.refetch}
+        onBack={closeReceipt}
+      />
+    );
+  }
   return (
     <Screen>
-      {query.isError && (
-        <ScreenHeader title={t('receipt.screenTitle')} onBack={closeReceipt} />
-      )}
       <QueryState query={query}>
         {receipt => (
           <ReceiptContent

@@ -33,6 +33,9 @@ export default {
       refund: 'Refund complete',
       exchange: 'Exchange complete',
     },
+    loadFailedTitle: 'The receipt could not be loaded',
+    savedRegardless:
+      'Everything is saved. Do not enter it again: you will find it in Orders.',
     changeDue: 'Change due',
     cashToHandBack: 'Hand back in cash',
     printQueued: 'Sent to the receipt printer',
@@ -93,6 +96,9 @@ export default {
       refund: 'Erstattung abgeschlossen',
       exchange: 'Umtausch abgeschlossen',
     },
+    loadFailedTitle: 'Der Beleg konnte nicht geladen werden',
+    savedRegardless:
+      'Alles ist gespeichert. Buchen Sie nicht erneut: Sie finden den Vorgang unter „Verkäufe“.',
     changeDue: 'Rückgeld',
     cashToHandBack: 'Bar auszahlen',
     printQueued: 'An den Bondrucker gesendet',
