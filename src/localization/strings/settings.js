@@ -55,7 +55,7 @@ export default {
     customColorHint:
       'A colour code such as #F2522E. Pale colours are darkened so that text stays readable.',
     font: 'Font',
-    fontSample: 'Fresh bread, 0123456789',
+    fontSample: 'Fresh bread 4.50',
     fontSize: 'Text size',
     fontSizes: {
       small: 'Small',
@@ -138,7 +138,7 @@ export default {
     customColorHint:
       'Ein Farbcode wie #F2522E. Helle Farben werden abgedunkelt, damit die Schrift lesbar bleibt.',
     font: 'Schriftart',
-    fontSample: 'Frisches Brot, 0123456789',
+    fontSample: 'Frisches Brot 4,50',
     fontSize: 'Schriftgröße',
     fontSizes: {
       small: 'Klein',
