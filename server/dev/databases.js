@@ -54,6 +54,16 @@ export async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
+/** WITH (FORCE) fails while autovacuum runs, unless the role is a superuser. A plain DROP cancels autovacuum. */
+async function dropDatabase(databaseUrl) {
+  await runQuery(
+    databaseUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
+  );
+  await administerDatabase(databaseUrl, name => `DROP DATABASE ${name}`);
+}
+
 /** Creates an empty database in the cluster of `clusterUrl`. Returns `{url, drop}`. */
 export async function createTemporaryDatabase(clusterUrl = getDatabaseUrl()) {
   const url = replaceDatabaseName(
@@ -70,7 +80,6 @@ export async function createTemporaryDatabase(clusterUrl = getDatabaseUrl()) {
   }
   return {
     url,
-    drop: () =>
-      administerDatabase(url, name => `DROP DATABASE ${name} WITH (FORCE)`),
+    drop: () => dropDatabase(url),
   };
 }

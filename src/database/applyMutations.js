@@ -98,9 +98,14 @@ function queueMutations(transaction, mutations, firstSequence) {
 /**
  * The only writer of new mutations. Stores validated `mutations`, ignoring ids
  * that it knows, and returns the new ones with `sequence` and `syncedAt`.
- * `origin` is 'local' or 'remote'. The caller owns the transaction.
+ * `origin` is 'local' or 'remote', and `isBulkLoad` is for refreshCaches.
+ * The caller owns the transaction.
  */
-export async function applyMutations(transaction, mutations, {origin, now}) {
+export async function applyMutations(
+  transaction,
+  mutations,
+  {origin, now, isBulkLoad},
+) {
   const unknownMutations = await filterUnknownMutations(transaction, mutations);
   if (unknownMutations.length === 0) {
     return [];
@@ -130,7 +135,7 @@ export async function applyMutations(transaction, mutations, {origin, now}) {
     numberedMutations,
     isClient && origin === 'remote' ? storeHostRecords : mergeRecords,
   );
-  await refreshCaches(transaction, {tables, firstSequence});
+  await refreshCaches(transaction, {tables, firstSequence, isBulkLoad});
 
   if (origin === 'remote') {
     await addReviewCandidates(transaction, {tables, firstSequence});

@@ -15,7 +15,7 @@ function addStockMovesToLevels(transaction, firstSequence) {
   );
 }
 
-function refreshSoldQuantities(transaction, firstSequence) {
+export function refreshSoldQuantities(transaction, firstSequence) {
   const soldQuantity =
     '(SELECT SUM(soldQuantity) FROM stockLevels WHERE productId = products.id)';
   return transaction.query(
@@ -113,14 +113,25 @@ export const CACHE_TABLES = ['stockLevels', 'monthlyProductSales'];
 
 const CACHES = [
   {sourceTables: ['stockMoves'], refresh: addStockMovesToLevels},
-  {sourceTables: ['stockMoves', 'products'], refresh: refreshSoldQuantities},
+  {
+    sourceTables: ['stockMoves', 'products'],
+    refresh: refreshSoldQuantities,
+    isDeferrable: true,
+  },
   {sourceTables: ORDER_STATE_TABLES, refresh: refreshOrderCaches},
 ];
 
-/** Accounts for the rows of `tables` (a Set) written from `firstSequence` on. */
-export async function refreshCaches(transaction, {tables, firstSequence}) {
-  for (const {sourceTables, refresh} of CACHES) {
-    if (sourceTables.some(table => tables.has(table))) {
+/**
+ * Accounts for the rows of `tables` (a Set) written from `firstSequence` on. `isBulkLoad`
+ * skips the best-selling order, so the caller ends its load with refreshSoldQuantities.
+ */
+export async function refreshCaches(
+  transaction,
+  {tables, firstSequence, isBulkLoad},
+) {
+  for (const {sourceTables, refresh, isDeferrable} of CACHES) {
+    const isDeferred = isBulkLoad && isDeferrable;
+    if (!isDeferred && sourceTables.some(table => tables.has(table))) {
       await refresh(transaction, firstSequence);
     }
   }

@@ -1,4 +1,5 @@
 import {applyMutations} from 'database/applyMutations';
+import {refreshSoldQuantities} from 'database/caches';
 import {
   adoptEpoch,
   confirmMutations,
@@ -12,10 +13,11 @@ import {listRecords} from 'database/repositories/records';
 import {yieldToEventLoop} from '../yieldToEventLoop';
 import {createBatchSize} from './batchSize';
 
-async function storeMutations(transaction, mutations, now) {
+async function storeMutations(transaction, mutations, {now, isBulkLoad}) {
   const storedMutations = await applyMutations(transaction, mutations, {
     origin: 'remote',
     now,
+    isBulkLoad,
   });
   const storedIds = new Set(storedMutations.map(mutation => mutation.id));
   const knownMutations = mutations.filter(({id}) => !storedIds.has(id));
@@ -29,6 +31,7 @@ async function storeMutations(transaction, mutations, now) {
 
 /** With several locations, the first sync's screen asks which one this register is at. */
 async function completeFirstPull(transaction) {
+  await refreshSoldQuantities(transaction, 0);
   await updateClientState(transaction, {isFirstPullComplete: true});
   const locations = await listRecords(transaction, 'locations');
   if (locations.length === 1) {
@@ -39,7 +42,10 @@ async function completeFirstPull(transaction) {
 
 async function storePage(transaction, {page, state, now}) {
   const {mutations, cursor, canSendMail, lastRegisterNumber} = page;
-  await storeMutations(transaction, mutations, now);
+  await storeMutations(transaction, mutations, {
+    now,
+    isBulkLoad: !state.isFirstPullComplete,
+  });
   await updateClientState(transaction, {cursor, canSendMail});
   await updateHost(transaction, {lastRegisterNumber});
   if (page.remainingCount === 0 && !state.isFirstPullComplete) {
