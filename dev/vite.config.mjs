@@ -80,6 +80,7 @@ export default defineConfig(({mode}) => ({
     chunkSizeWarningLimit: 8000,
     rolldownOptions: {
       moduleTypes: MODULE_TYPES,
+      checks: {bundlerTimings: false},
       onwarn: (warning, warn) =>
         warning.code !== 'MODULE_LEVEL_DIRECTIVE' && warn(warning),
     },
