@@ -76,7 +76,9 @@ test('after a whole day the drawer, the closing report and the sales report agre
   await reports.open();
   await reports.selectPreset('today');
   await expectText(reports.getFigure('netSales'), '$33.00');
-  const paymentRows = reports.getTable('Payments by method').getByRole('row');
+  const paymentRows = page
+    .getByRole('table', {name: 'Payments by method'})
+    .getByRole('row');
   await expectText(paymentRows.filter({hasText: 'Cash'}), '$22.70');
   await expectText(paymentRows.filter({hasText: 'Card on terminal'}), '$12.96');
   await reports.selectReport('tax');
