@@ -15,10 +15,16 @@ const EXCESS_REFUND_AMOUNT = `SUM((
   WHERE refundLines.orderId = orderLines.orderId AND orderLineId = orderLines.id
 ) - total)`;
 
-/** What a host booked because the trashing register lacked rows of the order. A recovery's corrections net to 0. */
-const STOCK_CORRECTED_AFTER_TRASH = `(
-  SELECT SUM(delta) FROM stockMoves WHERE orderId = subjectId AND reason = 'order_correction'
-    AND +mutationSequence > (SELECT MIN(+mutationSequence) FROM trashRecords WHERE orderId = subjectId)
+/** The two differ when the trashing register lacked a payment, a refund or another trashing. */
+const QUANTITY_RETURNED_BY_TRASH = `(
+  SELECT COALESCE(SUM(delta), 0) FROM stockMoves WHERE orderId = subjectId AND reason = 'trash'
+)`;
+const QUANTITY_PAID_AND_UNREFUNDED = `(
+  SELECT COALESCE(SUM(MAX(0, qty - (
+    SELECT COALESCE(SUM(qty), 0) FROM refundLines
+    WHERE refundLines.orderId = orderLines.orderId AND orderLineId = orderLines.id
+  ))), 0) FROM orderLines
+  WHERE orderLines.orderId = subjectId AND EXISTS (SELECT 1 FROM settlements WHERE orderId = subjectId)
 )`;
 
 const ORDER_LABEL = '(SELECT printedNumber FROM orders WHERE id = subjectId)';
@@ -29,7 +35,7 @@ const GIFT_CARD_BALANCE =
 /**
  * SQL fragments over `subjectId`. `subjects` maps a table to the column that names the
  * subject, and `events` are the rows involved; `latest` is the last of them.
- * `rowFilter` limits the rows of `subjects` that can start the conflict.
+ * With `rowFilter`, each subject of a matching row is noted, whether or not `condition` holds yet.
  */
 const CONFLICTS = {
   orderOverpaid: {
@@ -53,7 +59,7 @@ const CONFLICTS = {
     subjects: {stockMoves: 'orderId'},
     rowFilter: "reason = 'order_correction'",
     events: 'trashRecords WHERE orderId = subjectId',
-    condition: `${STOCK_CORRECTED_AFTER_TRASH} <> 0`,
+    condition: `${QUANTITY_RETURNED_BY_TRASH} <> ${QUANTITY_PAID_AND_UNREFUNDED}`,
     label: ORDER_LABEL,
     amount: '(SELECT SUM(amount) FROM payments WHERE orderId = subjectId)',
   },
@@ -90,20 +96,20 @@ export async function addReviewCandidates(
   {tables, firstSequence},
 ) {
   for (const [kind, conflict] of Object.entries(CONFLICTS)) {
-    const {subjects, rowFilter = '1', condition} = conflict;
+    const {subjects, rowFilter, condition} = conflict;
     const selects = Object.entries(subjects)
       .filter(([table]) => tables.has(table))
       .map(
         ([table, column]) =>
           `SELECT DISTINCT ${column} AS subjectId FROM ${table} INDEXED BY ${table}ByMutation
-          WHERE mutationSequence >= ? AND ${rowFilter}`,
+          WHERE mutationSequence >= ? AND ${rowFilter ?? 1}`,
       );
     if (selects.length > 0) {
       // LIMIT keeps SQLite from evaluating the condition before DISTINCT.
       await transaction.query(
         `INSERT OR IGNORE INTO reviewCandidates (kind, subjectId)
         SELECT '${kind}', subjectId FROM (${selects.join(' UNION ')} LIMIT -1)
-        WHERE ${condition}`,
+        WHERE ${rowFilter ? 1 : condition}`,
         selects.map(() => firstSequence),
       );
     }
