@@ -61,7 +61,7 @@ export function ErrorState({error, title, onRetry}) {
     <EmptyState
       icon={CircleAlert}
       title={title ?? t('common.loadFailedTitle')}
-      message={formatError(error)}
+      message={formatError(error, 'readFailed')}
       action={{title: t('common.retry'), onPress: () => onRetry()}}
     />
   );

@@ -37,7 +37,7 @@ export const setupSchema = RECORD_INPUT_SCHEMAS.stores
   });
 
 /** A saved discount carries its `discountId`; a typed one has none. */
-export const appliedDiscountSchema = z
+const appliedDiscountSchema = z
   .object({
     kind: discountKindField,
     value: discountValueField,

@@ -24,7 +24,7 @@ import {
 
 export const MAX_PHOTO_LENGTH = 120_000;
 
-export const STOCK_MOVE_REASONS = [
+const STOCK_MOVE_REASONS = [
   'sale',
   'refund',
   'trash',
@@ -35,7 +35,7 @@ export const STOCK_MOVE_REASONS = [
   'order_correction',
   'count_correction',
 ];
-export const GIFT_CARD_ENTRY_REASONS = [
+const GIFT_CARD_ENTRY_REASONS = [
   'issue',
   'top_up',
   'sale',

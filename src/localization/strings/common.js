@@ -77,6 +77,8 @@ export default {
     errors: {
       unexpected:
         'That did not work, and nothing was changed. Check that the device has free storage, then try again.',
+      readFailed:
+        'Try again. If it keeps happening, restart Tillwell and check that the device has free storage.',
       databaseTooNew:
         'This shop was saved by a newer Tillwell. Update the app to open it.',
       forbidden: 'Your role may not do this. Ask a manager or the owner.',
@@ -199,6 +201,8 @@ export default {
     errors: {
       unexpected:
         'Das hat nicht geklappt, es wurde nichts geändert. Prüfen Sie den freien Speicher des Geräts und versuchen Sie es erneut.',
+      readFailed:
+        'Versuchen Sie es erneut. Hilft das nicht, starten Sie Tillwell neu und prüfen Sie den freien Speicher des Geräts.',
       databaseTooNew:
         'Dieses Geschäft stammt aus einer neueren Tillwell-Version. Aktualisieren Sie die App.',
       forbidden:
