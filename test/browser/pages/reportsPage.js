@@ -22,6 +22,7 @@ export function createReportsPage(
 
   return {
     clickButton: name => getButton(name).click(),
+    getTable,
     getFigure: key => page.getByTestId(`figure-${key}`),
     selectLocation: name => selectOption(t('reports.columns.location'), name),
     selectGrouping: grouping =>
