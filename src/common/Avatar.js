@@ -4,7 +4,10 @@ import {RADIUS, SWATCHES} from 'theme';
 import {Text} from './Text';
 
 export function getInitials(name) {
-  const words = name.split(/\s+/).filter(Boolean).slice(0, 2);
+  const words = name
+    .split(/[\s&+/-]+/)
+    .filter(Boolean)
+    .slice(0, 2);
   return words.map(word => Array.from(word)[0].toUpperCase()).join('');
 }
 
