@@ -34,11 +34,15 @@ async function closeServer(server) {
   clearTimeout(timeout);
 }
 
+export function createHttpServer(context) {
+  return createServer(HTTP_OPTIONS, createApp(context));
+}
+
 /** Serves the API until SIGINT or SIGTERM. */
 export async function serve(context) {
   const {config, database, logger} = context;
   await assertMigrated(database);
-  const server = createServer(HTTP_OPTIONS, createApp(context));
+  const server = createHttpServer(context);
   await once(server.listen(config.port, config.host), 'listening');
   // The handlers stay: a terminal and a parent process may each send a signal.
   const signalReceived = new Promise(resolve =>

@@ -2,9 +2,9 @@ import {once} from 'node:events';
 import {formatJoinCode} from '@tillwell/core';
 import {createTemporaryDatabase} from '../../dev/databases.js';
 import {loadServerConfig} from '../../src/config.js';
-import {createApp} from '../../src/createApp.js';
 import {createDatabase} from '../../src/database/createDatabase.js';
 import {createLogger} from '../../src/logger.js';
+import {createHttpServer} from '../../src/serve.js';
 import {createDeviceService} from '../../src/services/devices.js';
 
 /** Serves the app in this process on a new database, with a steerable clock and a recorded log. */
@@ -22,7 +22,7 @@ export async function startTestServer(environment) {
   await database.migrate.latest();
   const clock = {time: Date.UTC(2026, 2, 10), getTime: () => clock.time};
   const context = {config, database, logger, clock};
-  const server = createApp(context).listen(0, '127.0.0.1');
+  const server = createHttpServer(context).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const url = `http://127.0.0.1:${server.address().port}`;
 

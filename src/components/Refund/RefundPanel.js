@@ -23,7 +23,9 @@ function ReturnedItems({draft}) {
       <Text variant="heading" role="heading">
         {t('common.itemCount', {count: draft.itemCount})}
       </Text>
-      <ScrollView contentContainerStyle={styles.items}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.items}>
         {lines.length === 0 && (
           <Text color="textSecondary">
             {t('orders.refundForm.chooseItems')}
