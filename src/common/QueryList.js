@@ -5,9 +5,9 @@ import {QueryState} from './States';
 const getItemId = item => item.id;
 // A changed search must show the top of its results, not follow a row that stayed.
 const UNANCHORED_SCROLLING = {disabled: true};
-// By default the first screenful takes a render and a layout for every two rows.
-const FIRST_DRAW = {initialDrawBatchSize: 12};
-const DRAW_DISTANCE = 250;
+/** FlashList's `overrideProps`. By default the first screenful takes a render and a layout for every two rows. */
+export const FIRST_DRAW = {initialDrawBatchSize: 12};
+export const DRAW_DISTANCE = 250;
 
 /** A virtualized list over a query, paged if it has `loadMore`. `emptyState` is an element. */
 export function QueryList({query, emptyState, ...listProps}) {

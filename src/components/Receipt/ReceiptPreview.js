@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {Barcode} from 'common/Barcode';
+import {DRAW_DISTANCE, FIRST_DRAW} from 'common/QueryList';
 import {Column, Row} from 'common/Stack';
 import {Text} from 'common/Text';
 import {View} from 'react-native';
@@ -95,6 +96,8 @@ export function LongReceiptPreview({blocks}) {
       <View testID="receipt" style={[styles.paper, styles.longPaper]}>
         <FlashList
           data={blocks}
+          drawDistance={DRAW_DISTANCE}
+          overrideProps={FIRST_DRAW}
           tabIndex={0}
           getItemType={block => block.type}
           renderItem={({item}) => <ReceiptBlock block={item} />}

@@ -1,5 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {Icon} from 'common/Icon';
+import {FIRST_DRAW} from 'common/QueryList';
 import {Column} from 'common/Stack';
 import {Text} from 'common/Text';
 import {useLocalization} from 'localization';
@@ -53,6 +54,7 @@ function LineList() {
         ref={listRef}
         data={lineIds}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         keyExtractor={String}
         renderItem={renderLine}
         keyboardShouldPersistTaps="handled"
