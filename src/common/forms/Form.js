@@ -1,7 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {usePreventRemove, useNavigation} from '@react-navigation/native';
+import {useExclusiveCallback} from 'hooks/useExclusiveCallback';
 import {useLocalization} from 'localization';
-import {Children, useEffect, useRef} from 'react';
+import {Children, useEffect} from 'react';
 import {useController, useForm, useFormState} from 'react-hook-form';
 import {useLayout} from 'theme';
 import {Banner} from '../Badge';
@@ -17,7 +18,6 @@ import {TextField} from './TextField';
 export function useSchemaForm({schema, defaultValues, onSubmit}) {
   const {formatError} = useLocalization();
   const form = useForm({resolver: zodResolver(schema), defaultValues});
-  const isSubmittingRef = useRef(false);
 
   async function submitValues(values) {
     try {
@@ -31,14 +31,9 @@ export function useSchemaForm({schema, defaultValues, onSubmit}) {
     }
   }
 
-  async function submit() {
-    // A second tap can arrive before the disabled button has rendered.
-    if (!isSubmittingRef.current) {
-      isSubmittingRef.current = true;
-      await form.handleSubmit(submitValues)();
-      isSubmittingRef.current = false;
-    }
-  }
+  const [submit] = useExclusiveCallback(() =>
+    form.handleSubmit(submitValues)(),
+  );
 
   return {...form, submit};
 }
