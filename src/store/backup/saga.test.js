@@ -1,7 +1,6 @@
-import {configureStore} from '@reduxjs/toolkit';
 import {DAY_MS} from '@tillwell/core';
-import createSagaMiddleware from 'redux-saga';
 import {createTestShop} from 'test/createTestShop';
+import {startSagaStore} from 'test/startSagaStore';
 import {
   CHECK_INTERVAL_MS,
   RETRY_INTERVAL_MS,
@@ -16,14 +15,11 @@ let store;
 beforeEach(async () => {
   jest.useFakeTimers();
   shop = await createTestShop();
-  const sagaMiddleware = createSagaMiddleware({
-    context: {services: shop.services},
+  store = startSagaStore({
+    slice: backupSlice,
+    saga: runBackupSaga,
+    services: shop.services,
   });
-  store = configureStore({
-    reducer: {backup: backupSlice.reducer},
-    middleware: () => [sagaMiddleware],
-  });
-  sagaMiddleware.run(runBackupSaga);
 });
 
 afterEach(() => jest.useRealTimers());

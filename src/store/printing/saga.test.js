@@ -1,8 +1,7 @@
-import {configureStore} from '@reduxjs/toolkit';
-import createSagaMiddleware from 'redux-saga';
 import {DEFAULT_PRINTER} from 'services/printing/schemas';
 import {waitForAssertion} from 'test/browser/waitFor';
 import {createTestShop} from 'test/createTestShop';
+import {startSagaStore} from 'test/startSagaStore';
 import {
   DRAWER_PULSE,
   getPrintedLines,
@@ -23,16 +22,14 @@ import {
 let printer;
 let shop;
 let store;
-let sagaTask;
 
 function restartApp() {
-  sagaTask?.cancel();
-  const middleware = createSagaMiddleware({context: {services: shop.services}});
-  store = configureStore({
-    reducer: {printing: printingSlice.reducer},
-    middleware: () => [middleware],
+  store?.stop();
+  store = startSagaStore({
+    slice: printingSlice,
+    saga: runPrintingSaga,
+    services: shop.services,
   });
-  sagaTask = middleware.run(runPrintingSaga);
 }
 
 function savePrinter(values, actorId = shop.ownerId) {
@@ -70,7 +67,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  sagaTask.cancel();
+  store.stop();
   await printer.switchOff();
 });
 
