@@ -83,11 +83,16 @@ export const MUTATION_TYPES = {
   correction: {permission: 'resolveReviews', tables: EFFECT_TABLES},
 };
 
-function createMutationSchema([type, {tables}]) {
-  const rowFields = tables.map(table => [
+/** Compiled schemas parse several times faster. Each compiles on first use, not at startup. */
+const ROW_LIST_SCHEMAS = Object.fromEntries(
+  Object.entries(TABLE_SCHEMAS).map(([table, schema]) => [
     table,
-    z.array(TABLE_SCHEMAS[table]).optional(),
-  ]);
+    z.lazy(() => z.compile(z.array(schema))).optional(),
+  ]),
+);
+
+function createMutationSchema([type, {tables}]) {
+  const rowFields = tables.map(table => [table, ROW_LIST_SCHEMAS[table]]);
   return z.object({
     id: idField,
     type: z.literal(type),
