@@ -82,29 +82,33 @@ function getExpectedGiftCardEntries(ledger, settlement) {
     .filter(payment => payment.giftCardId)
     .forEach(payment => creditCard(payment.giftCardId, -payment.amount));
   if (ledger.trashRecords.length > 0) {
-    sumDeltas(entries, ['giftCardId']).forEach(entry =>
+    subtractDeltas(entries, [], ['giftCardId']).forEach(entry =>
       creditCard(entry.giftCardId, -entry.delta),
     );
   }
   return entries;
 }
 
-/** Sums `delta` per distinct value of `keyFields` and drops sums of 0. */
-function sumDeltas(rows, keyFields) {
-  const groups = groupBy(rows, row =>
-    keyFields.map(field => row[field]).join('/'),
-  );
-  return [...groups.values()]
-    .map(group => ({
-      ...Object.fromEntries(keyFields.map(field => [field, group[0][field]])),
-      delta: sumBy(group, row => row.delta),
-    }))
-    .filter(row => row.delta !== 0);
-}
-
+/** Returns the differences in `delta` that are not 0, per distinct value of `keyFields`. */
 function subtractDeltas(expectedRows, actualRows, keyFields) {
-  const negatedRows = actualRows.map(row => ({...row, delta: -row.delta}));
-  return sumDeltas([...expectedRows, ...negatedRows], keyFields);
+  const sumsByKey = new Map();
+  function addDelta(row, delta) {
+    const key = keyFields.map(field => row[field]).join('/');
+    const sum = sumsByKey.get(key);
+    if (sum) {
+      sum.delta += delta;
+    } else {
+      sumsByKey.set(key, {row, delta});
+    }
+  }
+  expectedRows.forEach(row => addDelta(row, row.delta));
+  actualRows.forEach(row => addDelta(row, -row.delta));
+  return [...sumsByKey.values()]
+    .filter(({delta}) => delta !== 0)
+    .map(({row, delta}) => ({
+      ...Object.fromEntries(keyFields.map(field => [field, row[field]])),
+      delta,
+    }));
 }
 
 /**
