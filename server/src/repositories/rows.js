@@ -6,9 +6,15 @@ export function selectRows(executor, table) {
   return executor(name).select(executor.raw(selectList));
 }
 
-/** Binds `values` as one array, so their number is not limited. */
+/**
+ * Binds `values` as one JSON array, so their number is not limited. That also hides
+ * them from the planner, which takes longer to weigh each than to look it up.
+ */
 export function whereAny(query, column, values) {
-  return query.whereRaw('?? = ANY(?)', [column, values]);
+  return query.whereRaw('?? = ANY(ARRAY(SELECT json_array_elements_text(?)))', [
+    column,
+    JSON.stringify(values),
+  ]);
 }
 
 /** Returns an object with the query that `createQuery(table)` builds for each of `tables`. */

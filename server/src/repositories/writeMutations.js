@@ -1,6 +1,7 @@
 import {
   estimateMutationBytes,
   getFirstSyncedAt,
+  isConstant,
   isRecordTable,
 } from '@tillwell/core';
 import {SYNCED_TABLES} from '../database/columns.js';
@@ -25,19 +26,30 @@ function addColumnValues(columns, rows) {
 }
 
 /**
- * Binds one JSON array per column, so the statement has the same size for any number
- * of rows. JSON.stringify is several times faster than the driver's array encoding.
+ * Returns the SQL and the one binding for all values of a column, so a statement has
+ * the same size for any number of rows. JSON.stringify is several times faster than
+ * the driver's array encoding.
  */
+function bindColumn({values, sqlType}) {
+  return isConstant(values)
+    ? {sql: `?::${sqlType}`, binding: values[0]}
+    : {
+        sql: `json_array_elements_text(?)::${sqlType}`,
+        binding: JSON.stringify(values),
+      };
+}
+
+/** The arrays expand in step. `id` is unique, so several rows always have one. */
 function buildInsert(transaction, tableName, columns, {shouldReplace} = {}) {
   const names = columns.map(column => column.name);
-  const casts = columns.map(({name, sqlType}) => `${name}::${sqlType}`);
-  const arrays = columns.map(() => 'json_array_elements_text(?)');
+  const boundColumns = columns.map(bindColumn);
   const assignments = names.map(name => `${name} = excluded.${name}`);
   return transaction.raw(
-    `INSERT INTO ${tableName} (${names})
-    SELECT ${casts} FROM ROWS FROM (${arrays}) AS input (${names})
+    `INSERT INTO ${tableName} (${names}) SELECT ${boundColumns.map(
+      ({sql}) => sql,
+    )}
     ${shouldReplace ? `ON CONFLICT (id) DO UPDATE SET ${assignments}` : ''}`,
-    columns.map(column => JSON.stringify(column.values)),
+    boundColumns.map(({binding}) => binding),
   );
 }
 
