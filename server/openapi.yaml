@@ -841,6 +841,13 @@ components:
         isRecovery:
           default: false
           type: boolean
+        prerequisiteIds:
+          default: []
+          maxItems: 1000
+          type: array
+          items:
+            type: string
+            pattern: ^[\w:.-]{1,80}$
         mutations:
           maxItems: 1000
           type: array
@@ -1099,6 +1106,7 @@ components:
                   - 403
                   - 409
                   - 422
+                  - 424
               code:
                 type: string
               message:

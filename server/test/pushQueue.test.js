@@ -12,19 +12,22 @@ import {createMutationFactory, hashPin} from './support/mutations.js';
 const factory = createMutationFactory({deviceId: 'device', userId: 'user'});
 const sale = factory.createSale();
 
-function createPush(mutations) {
+function createPush(mutations, prerequisiteIds) {
   const batch = parsePushBatch(mutations);
-  return {batch, lookups: getPushLookups(batch)};
+  return {batch, lookups: getPushLookups(batch, prerequisiteIds)};
 }
 
 /** Enqueues a push for each of `batches` while an earlier push is being stored. */
-async function getGroupSizes(batches) {
+async function getGroupSizes(batches, prerequisiteIdLists = []) {
   const groupSizes = [];
   const enqueuePush = createPushQueue(async pushes => {
     groupSizes.push(pushes.length);
     return pushes;
   });
-  await Promise.all([[], ...batches].map(createPush).map(enqueuePush));
+  const pushes = batches.map((batch, index) =>
+    createPush(batch, prerequisiteIdLists[index]),
+  );
+  await Promise.all([createPush([]), ...pushes].map(enqueuePush));
   return groupSizes.slice(1);
 }
 
@@ -54,6 +57,15 @@ test.each([
   const batches = [[left], [factory.createSale()], [right]];
 
   expect(await getGroupSizes(batches)).toEqual([2, 1]);
+});
+
+test('a push does not share a transaction with its prerequisite', async () => {
+  const groupSizes = await getGroupSizes(
+    [[sale], [factory.createSale()]],
+    [[], [sale.id]],
+  );
+
+  expect(groupSizes).toEqual([1, 1]);
 });
 
 test('a group holds at most one batch of mutations', async () => {

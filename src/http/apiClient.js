@@ -45,12 +45,14 @@ export function createApiClient({adapter}) {
 
   /**
    * Returns the validated reply, or throws a DomainError with the host's code,
-   * `hostTimeout`, `hostUnreachable` or `invalidReply`. `body` may be JSON text.
+   * `hostTimeout`, `hostUnreachable` or `invalidReply`. `body` may be JSON text, and
+   * `onUploaded` is called once it is sent.
    * @template {keyof Operations} Name
    * @param {Name} name
    * @returns {Promise<Operations[Name]['responses'][200]['content']['application/json']>}
    */
-  return async function callApi(name, {address, token, params, query, body}) {
+  return async function callApi(name, request) {
+    const {address, token, params, query, body, onUploaded} = request;
     const {method, path, reply} = ENDPOINTS[name];
     const response = await client
       .request({
@@ -61,6 +63,7 @@ export function createApiClient({adapter}) {
         ),
         params: query,
         data: body,
+        onUploadProgress: ({progress}) => progress === 1 && onUploaded?.(),
         headers: {
           Authorization: token && `Bearer ${token}`,
           'Content-Type': body ? 'application/json' : false,

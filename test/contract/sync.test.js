@@ -1,9 +1,20 @@
 import {once} from 'node:events';
 import {request as createRequest} from 'node:http';
 import {MAX_PHOTO_LENGTH} from '@tillwell/core';
-import {pullAllPages, storeMutations} from 'server/test/support/apiClient';
+import {
+  pullAllPages,
+  pushMutations,
+  storeMutations,
+} from 'server/test/support/apiClient';
 import {createId} from 'server/test/support/mutations';
 import {describeHosts} from './describeHosts';
+
+const SPECIAL_NAMES = [
+  "'); DELETE FROM orders; -- ? $1 :id",
+  '{"a,b"} \\" \\\\ NULL',
+  'NULL',
+  'Käse 🧀 寿司\nline',
+];
 
 describeHosts(shop => {
   let client;
@@ -45,12 +56,7 @@ describeHosts(shop => {
     expect(await pullNewMutations()).toEqual([sale]);
   });
 
-  test.each([
-    "'); DELETE FROM orders; -- ? $1 :id",
-    '{"a,b"} \\" \\\\ NULL',
-    'NULL',
-    'Käse 🧀 寿司\nline',
-  ])('the name %j stays text', async name => {
+  test.each(SPECIAL_NAMES)('the name %j stays text', async name => {
     const mutation = factory.createMutation('newCustomer', {
       customers: [factory.createRecord({name})],
     });
@@ -58,6 +64,50 @@ describeHosts(shop => {
     await storeMutations(client, [mutation]);
 
     expect(await pullNewMutations()).toEqual([mutation]);
+  });
+
+  test('different names in one batch stay text', async () => {
+    const mutations = SPECIAL_NAMES.map(name =>
+      factory.createMutation('newCustomer', {
+        customers: [factory.createRecord({name})],
+      }),
+    );
+
+    await storeMutations(client, mutations);
+
+    expect(await pullNewMutations()).toEqual(mutations);
+  });
+
+  test('a sale with the id of a stored row is refused, and blocks no other', async () => {
+    const [storedSale, refusedSale, otherSale] = createSales(3);
+    await storeMutations(client, [storedSale]);
+    refusedSale.rows.stockMoves[0].id = storedSale.rows.stockMoves[0].id;
+
+    const results = await pushMutations(client, [refusedSale, otherSale]);
+
+    expect(results.map(result => result.status)).toEqual([422, 200]);
+    expect(await pullNewMutations()).toEqual([storedSale, otherSale]);
+  });
+
+  test('a batch is stored once its prerequisites are', async () => {
+    const [first, second] = createSales(2);
+    await storeMutations(client, [first]);
+
+    await storeMutations(client, [second], {prerequisiteIds: [first.id]});
+
+    expect(await pullNewMutations()).toEqual([first, second]);
+  });
+
+  test('a batch with one missing prerequisite is answered 424 and not stored', async () => {
+    const [stored, missing, sale] = createSales(3);
+    await storeMutations(client, [stored]);
+
+    const results = await pushMutations(client, [sale], {
+      prerequisiteIds: [stored.id, missing.id],
+    });
+
+    expect(results).toEqual([{id: sale.id, status: 424}]);
+    expect(await pullNewMutations()).toEqual([stored]);
   });
 
   test('a sale repeated in one batch and in parallel batches is stored once', async () => {

@@ -18,11 +18,12 @@ export function createMemoryNetwork() {
   const listenersByHost = new Map();
   let addressCount = 0;
 
-  async function deliver({host, text}) {
+  async function deliver({host, text, config}) {
     const onSocket = listenersByHost.get(host);
     if (!onSocket) {
       throw createNetworkError();
     }
+    config.onUploadProgress({progress: 1});
     return parseHttpReply(await exchangeHttpText(onSocket, text));
   }
 

@@ -107,16 +107,18 @@ export const pullReplySchema = epochReplySchema.extend({
 export const pushRequestSchema = z.object({
   // True for history that the host lacks: the first upload, or after a new epoch.
   isRecovery: z.boolean().default(false),
+  // Unless the host has stored all of these mutations, it answers the whole batch with 424.
+  prerequisiteIds: z.array(idField).max(MAX_BATCH_MUTATIONS).default([]),
   // Each is validated on its own, so that a bad one blocks no other.
   mutations: z.array(z.looseObject({id: idField})).max(MAX_BATCH_MUTATIONS),
 });
 
 export const pushReplySchema = epochReplySchema.extend({
-  // One per mutation, in request order. 200 and 409 are stored; 403 and 422 are not.
+  // One per mutation, in request order. 200 and 409 are stored; 403, 422 and 424 are not.
   results: z.array(
     z.object({
       id: idField,
-      status: z.literal([200, 403, 409, 422]),
+      status: z.literal([200, 403, 409, 422, 424]),
       code: z.string().optional(),
       message: z.string().optional(),
     }),

@@ -12,20 +12,24 @@ import {
 
 const ORDER_EVENT_TABLES = ['orders', 'settlements', 'refunds', 'trashRecords'];
 
-// `events` are the tables of ORDER_EVENT_TABLES that hold one row each.
-const SALE = {events: ['orders', 'settlements'], assertRows: assertSaleRows};
-const REFUND = {events: ['refunds'], assertRows: assertRefundRows};
+// `events` are the tables of ORDER_EVENT_TABLES that hold one row each. An action
+// that creates its order has `assertNewOrder`, and any other has `assertAddition`.
+const SALE = {
+  events: ['orders', 'settlements'],
+  assertNewOrder: assertSaleRows,
+};
+const REFUND = {events: ['refunds'], assertAddition: assertRefundRows};
 
 /** What a mutation does to each order that it touches. */
 const ORDER_ACTIONS = {
   sale: [SALE],
-  invoice: [{events: ['orders'], assertRows: assertInvoiceRows}],
+  invoice: [{events: ['orders'], assertNewOrder: assertInvoiceRows}],
   invoicePayment: [
-    {events: ['settlements'], assertRows: assertInvoicePaymentRows},
+    {events: ['settlements'], assertAddition: assertInvoicePaymentRows},
   ],
   refund: [REFUND],
   exchange: [REFUND, SALE],
-  trash: [{events: ['trashRecords'], assertRows: assertTrashRows}],
+  trash: [{events: ['trashRecords'], assertAddition: assertTrashRows}],
 };
 
 /** The reasons that the stock moves and gift card entries of each type may give. */
@@ -55,18 +59,28 @@ function isPerformedBy(added, {events}) {
   );
 }
 
-function assertOrderActions({type, rows}, storedLedgers) {
+/** Returns `{action, orderId, added}` for each order action of a mutation. */
+function matchOrderActions({type, rows}) {
   const actions = ORDER_ACTIONS[type];
   const addedLedgers = [...addRowsToLedgers(new Map(), rows)];
   assertRule(
     addedLedgers.length === actions.length,
     `A ${type} touches ${actions.length} orders, not ${addedLedgers.length}`,
   );
-  for (const action of actions) {
+  return actions.map(action => {
     const [orderId, added] =
       addedLedgers.find(([, ledger]) => isPerformedBy(ledger, action)) ?? [];
     assertRule(added, `A ${type} needs one row in each of: ${action.events}`);
-    action.assertRows(added, storedLedgers.get(orderId) ?? createEmptyLedger());
+    return {action, orderId, added};
+  });
+}
+
+function assertRowIdsDistinct({rows}) {
+  for (const [table, tableRows] of Object.entries(rows)) {
+    assertRule(
+      new Set(tableRows.map(row => row.id)).size === tableRows.length,
+      `A row id in ${table} is repeated`,
+    );
   }
 }
 
@@ -128,29 +142,59 @@ function assertParentRows(children = [], parents = [], parentField) {
   );
 }
 
-function assertRecordIds({rows}, storeId) {
-  const {stores = [], promoCodes = [], giftCards = []} = rows;
+function assertCodeIds({rows}) {
+  const {promoCodes = [], giftCards = []} = rows;
   assertRule(
-    stores.every(store => store.id === storeId && store.deletedAt === null) &&
-      promoCodes.every(({id, code}) => id === getPromoCodeId(code)) &&
+    promoCodes.every(({id, code}) => id === getPromoCodeId(code)) &&
       giftCards.every(({id, code}) => id === getGiftCardId(code)),
-    'A store, promo code or gift card has an id that is not its own',
+    'A promo code or gift card has an id that is not its own',
   );
 }
 
-/**
- * Throws `invalidMutation` unless the rows of a parsed mutation belong together and
- * add up. `ledgers` is a Map from order id to the rows that the host holds.
- */
-export function assertMutationConsistent(mutation, {storeId, ledgers}) {
+/** Throws `invalidMutation` unless the rows of a parsed mutation belong together and add up. */
+export function assertMutationConsistent(mutation) {
   const {type, rows} = mutation;
+  assertRowIdsDistinct(mutation);
   assertEffectRows(mutation);
   assertPaymentRows(mutation);
   assertCashMovements(mutation);
-  assertRecordIds(mutation, storeId);
+  assertCodeIds(mutation);
   assertParentRows(rows.deliveryLines, rows.deliveries, 'deliveryId');
   assertParentRows(rows.stockCountLines, rows.stockCounts, 'stockCountId');
   if (ORDER_ACTIONS[type]) {
-    assertOrderActions(mutation, ledgers);
+    for (const {action, added} of matchOrderActions(mutation)) {
+      action.assertNewOrder?.(added);
+    }
+  }
+}
+
+/**
+ * Throws `invalidMutation` unless a consistent mutation fits what the host holds.
+ * `ledgers` is a Map from order id to its rows, and `takenRowIds` has a Set per ledger table.
+ */
+export function assertMutationFitsStore(
+  mutation,
+  {storeId, ledgers, takenRowIds},
+) {
+  const {type, rows} = mutation;
+  for (const [table, tableRows] of Object.entries(rows)) {
+    assertRule(
+      !tableRows.some(row => takenRowIds[table]?.has(row.id)),
+      `A row id in ${table} is stored already`,
+    );
+  }
+  assertRule(
+    (rows.stores ?? []).every(
+      store => store.id === storeId && store.deletedAt === null,
+    ),
+    'A store is deleted or is not the store of the host',
+  );
+  if (ORDER_ACTIONS[type]?.some(action => action.assertAddition)) {
+    for (const {action, orderId, added} of matchOrderActions(mutation)) {
+      action.assertAddition?.(
+        added,
+        ledgers.get(orderId) ?? createEmptyLedger(),
+      );
+    }
   }
 }

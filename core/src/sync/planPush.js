@@ -5,7 +5,7 @@ import {hasPermission} from '../permissions.js';
 import {LEDGER_TABLES, MUTATION_TYPES} from '../schemas/mutations.js';
 import {planCorrections} from './corrections.js';
 import {addRowsToLedgers} from './ledgers.js';
-import {assertMutationConsistent} from './mutationChecks.js';
+import {assertMutationFitsStore} from './mutationChecks.js';
 import {assertRule} from './orderChecks.js';
 import {getOrderIds, isRecordTable, isStockAdjustment} from './pushBatch.js';
 import {createRecordMerge} from './recordMerge.js';
@@ -57,17 +57,6 @@ function assertAllowed(mutation, orderIds, context) {
   );
 }
 
-function assertRowIdsFree({rows}, takenRowIds) {
-  for (const [table, tableRows] of Object.entries(rows)) {
-    const ids = tableRows.map(row => row.id);
-    assertRule(
-      new Set(ids).size === ids.length &&
-        !ids.some(id => takenRowIds[table]?.has(id)),
-      `A row id in ${table} is repeated or stored already`,
-    );
-  }
-}
-
 /** Call it once the mutation's rows are in `ledgers`. */
 function findOrderConflict({rows}, ledgers) {
   const isPaidTwice = ({orderId}) =>
@@ -111,7 +100,7 @@ function acceptMutation(mutation, orderIds, context) {
   return conflict ?? findOrderConflict(mutation, ledgers);
 }
 
-function decideEntry({id, mutation, schemaError}, context) {
+function decideEntry({id, mutation, schemaError, ruleError}, context) {
   if (context.knownMutationIds.has(id)) {
     return {id, status: 200};
   }
@@ -119,8 +108,8 @@ function decideEntry({id, mutation, schemaError}, context) {
   try {
     assertRule(mutation, schemaError);
     assertAllowed(mutation, orderIds, context);
-    assertRowIdsFree(mutation, context.takenRowIds);
-    assertMutationConsistent(mutation, context);
+    assertRule(!ruleError, ruleError);
+    assertMutationFitsStore(mutation, context);
   } catch (error) {
     const status = REJECTION_STATUSES[error.code];
     if (!status) {
@@ -197,6 +186,17 @@ function planBatchCorrections(state, context) {
   });
 }
 
+/** The device sends the batch again, so it leaves no rejection. */
+function planDeferral(batch) {
+  return {
+    mutations: [],
+    acceptedCount: 0,
+    rejections: [],
+    results: batch.map(({id}) => ({id, status: 424})),
+    records: {},
+  };
+}
+
 /**
  * Decides a pushed `batch` against `state` (`storeId` and what getPushLookups names). Returns
  * - `mutations` to store in this order, corrections last; a record appears in at most one
@@ -204,14 +204,26 @@ function planBatchCorrections(state, context) {
  * - `rejections` to upsert; the host also deletes earlier rejections of `mutations`
  * - `results` and `records`, for the reply
  */
-export function planPush({batch, state, access, isRecovery, now, createId}) {
+export function planPush({
+  batch,
+  prerequisiteIds = [],
+  state,
+  access,
+  isRecovery,
+  now,
+  createId,
+}) {
+  const knownMutationIds = new Set(state.knownMutationIds);
+  if (!prerequisiteIds.every(id => knownMutationIds.has(id))) {
+    return planDeferral(batch);
+  }
   const context = {
     access,
     isRecovery,
     now,
     createId,
     storeId: state.storeId,
-    knownMutationIds: new Set(state.knownMutationIds),
+    knownMutationIds,
     takenRowIds: Object.fromEntries(
       LEDGER_TABLES.map(table => [table, new Set(state.takenRowIds[table])]),
     ),

@@ -1,13 +1,29 @@
 import {RECORD_SCHEMAS} from '../schemas/records.js';
 import {mutationSchema} from '../schemas/mutations.js';
 import {describeSchemaError} from './errors.js';
+import {assertMutationConsistent} from './mutationChecks.js';
 
-/** Returns one entry per pushed value: `{id, input, mutation}` or `{id, input, schemaError}`. */
+function findRuleError(mutation) {
+  try {
+    assertMutationConsistent(mutation);
+    return null;
+  } catch (error) {
+    if (error.code !== 'invalidMutation') {
+      throw error;
+    }
+    return error.message;
+  }
+}
+
+/**
+ * Runs the checks that need no stored state, so a host calls it before it takes its lock.
+ * Returns one entry per pushed value: `{id, input, mutation, ruleError}` or `{id, input, schemaError}`.
+ */
 export function parsePushBatch(inputs) {
   return inputs.map(input => {
     const {success, data, error} = mutationSchema.safeParse(input);
     return success
-      ? {id: input.id, input, mutation: data}
+      ? {id: input.id, input, mutation: data, ruleError: findRuleError(data)}
       : {id: input.id, input, schemaError: describeSchemaError(error)};
   });
 }
@@ -39,7 +55,7 @@ export function isStockAdjustment(move) {
  * - `adjustedProductIds`, whose moves that pass isStockAdjustment become `state.adjustments`
  * With `recordIds.stores`, `state.hasMoneyRows` says whether an order or a gift card entry exists.
  */
-export function getPushLookups(batch) {
+export function getPushLookups(batch, prerequisiteIds = []) {
   const mutations = batch.flatMap(entry => entry.mutation ?? []);
   const rowIds = {};
   const recordIds = {};
@@ -53,7 +69,7 @@ export function getPushLookups(batch) {
     ({rows}) => rows.stockMoves?.filter(isStockAdjustment) ?? [],
   );
   return {
-    mutationIds: batch.map(entry => entry.id),
+    mutationIds: [...batch.map(entry => entry.id), ...prerequisiteIds],
     rowIds,
     recordIds,
     orderIds: [...new Set(mutations.flatMap(getOrderIds))],

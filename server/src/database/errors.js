@@ -1,5 +1,6 @@
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)...$/;
+const UNIQUE_VIOLATION_SQLSTATE = '23505';
 const NETWORK_ERROR_CODES = [
   'ECONNREFUSED',
   'ECONNRESET',
@@ -21,4 +22,8 @@ export function isDatabaseUnavailable({name, code, message}) {
     UNAVAILABLE_SQLSTATE_PATTERN.test(code) ||
     LOST_CONNECTION_PATTERN.test(message)
   );
+}
+
+export function isUniqueViolation({code}) {
+  return code === UNIQUE_VIOLATION_SQLSTATE;
 }

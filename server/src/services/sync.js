@@ -7,6 +7,7 @@ import {
   planPush,
   takePage,
 } from '@tillwell/core';
+import {isUniqueViolation} from '../database/errors.js';
 import {selectRowSets} from '../database/rowSets.js';
 import {selectHost, withHostLock} from '../repositories/host.js';
 import {loadPushState} from '../repositories/pushState.js';
@@ -44,6 +45,15 @@ async function readPage(transaction, {since, limit}) {
   };
 }
 
+function getGroupLookups(pushes) {
+  return pushes.length === 1
+    ? pushes[0].lookups
+    : getPushLookups(
+        pushes.flatMap(push => push.batch),
+        pushes.flatMap(push => push.prerequisiteIds),
+      );
+}
+
 /** `syncedAts` starts with the mutation that precedes those of `plans` in the log. */
 function createPushReplies(plans, epoch, syncedAts) {
   let offset = 0;
@@ -65,27 +75,21 @@ export function createSyncService({database, clock}) {
     getRandomBytes: randomBytes,
   });
 
-  function planGroupMember({batch, lookups, access, isRecovery}, state, now) {
+  function planGroupMember({lookups, ...push}, state, now) {
     // planPush corrects every product in `adjustments`, so it gets only its own.
     const productIds = new Set(lookups.adjustedProductIds);
     const adjustments = state.adjustments.filter(move =>
       productIds.has(move.productId),
     );
     return planPush({
-      batch,
+      ...push,
       state: {...state, adjustments},
-      access,
-      isRecovery,
       now,
       createId,
     });
   }
 
-  async function storeGroup(transaction, {storeId, epoch}, pushes) {
-    const lookups =
-      pushes.length === 1
-        ? pushes[0].lookups
-        : getPushLookups(pushes.flatMap(push => push.batch));
+  async function storeGroup(transaction, {storeId, epoch}, {pushes, lookups}) {
     const {lastMutation, ...state} = await loadPushState(transaction, lookups);
     const now = clock.getTime();
     const plans = pushes.map(push =>
@@ -106,11 +110,24 @@ export function createSyncService({database, clock}) {
     ]);
   }
 
-  const enqueuePush = createPushQueue(pushes =>
-    withHostLock(database, (transaction, host) =>
-      storeGroup(transaction, host, pushes),
-    ),
-  );
+  /** A row id is almost never taken, so it is looked up only after a primary key has refused one. */
+  async function commitGroup(pushes) {
+    const groupLookups = getGroupLookups(pushes);
+    const commit = lookups =>
+      withHostLock(database, (transaction, host) =>
+        storeGroup(transaction, host, {pushes, lookups}),
+      );
+    try {
+      return await commit({...groupLookups, rowIds: {}});
+    } catch (error) {
+      if (!isUniqueViolation(error)) {
+        throw error;
+      }
+      return commit(groupLookups);
+    }
+  }
+
+  const enqueuePush = createPushQueue(commitGroup);
 
   return {
     pullMutations: query =>
@@ -120,10 +137,10 @@ export function createSyncService({database, clock}) {
       ),
 
     /** Resolves after the commit. Parsing comes first, so that it does not hold the lock. */
-    pushMutations({access, isRecovery, mutations}) {
+    pushMutations({mutations, ...push}) {
       const batch = parsePushBatch(mutations);
-      const lookups = getPushLookups(batch);
-      return enqueuePush({batch, lookups, access, isRecovery});
+      const lookups = getPushLookups(batch, push.prerequisiteIds);
+      return enqueuePush({...push, batch, lookups});
     },
 
     listRejections: async () => selectLatestRejections(database),

@@ -51,8 +51,8 @@ export function getSuccessBody({status, body}) {
 }
 
 /** Returns the result of each mutation: `{id, status, code?}`. */
-export async function pushMutations(client, mutations, {isRecovery} = {}) {
-  const reply = await client.post('/sync', {mutations, isRecovery});
+export async function pushMutations(client, mutations, options) {
+  const reply = await client.post('/sync', {mutations, ...options});
   return getSuccessBody(reply).results;
 }
 

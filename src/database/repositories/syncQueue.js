@@ -24,11 +24,12 @@ export function listQueueHeaders(executor, limit) {
   );
 }
 
-/** Returns the JSON of the entries that are not blocked, up to `lastSequence`. */
-export async function listQueuedJson(executor, lastSequence) {
-  const rows = await executor.query(
-    'SELECT mutationJson FROM syncQueue WHERE blockCode IS NULL AND sequence <= ? ORDER BY sequence',
-    [lastSequence],
+/** `sequences` must be in ascending order. */
+export async function listQueuedJson(executor, sequences) {
+  const rows = await queryByValues(
+    executor,
+    'SELECT mutationJson FROM syncQueue WHERE sequence IN (?) ORDER BY sequence',
+    sequences,
   );
   return rows.map(row => row.mutationJson);
 }

@@ -26,7 +26,8 @@ export function createSyncHandlers(context, services) {
 
   async function storeBatch(transaction, push) {
     const {epoch, storeId} = await getHost(transaction);
-    const state = await loadPushState(transaction, getPushLookups(push.batch));
+    const lookups = getPushLookups(push.batch, push.prerequisiteIds);
+    const state = await loadPushState(transaction, lookups);
     const now = platform.clock.getTime();
     const plan = planPush({
       ...push,
@@ -63,8 +64,8 @@ export function createSyncHandlers(context, services) {
       });
     },
 
-    pushMutations({access, body: {mutations, isRecovery}}) {
-      const push = {access, isRecovery, batch: parsePushBatch(mutations)};
+    pushMutations({access, body: {mutations, ...options}}) {
+      const push = {...options, access, batch: parsePushBatch(mutations)};
       return database.write(transaction => storeBatch(transaction, push));
     },
 

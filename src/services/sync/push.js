@@ -1,136 +1,62 @@
-import {
-  DomainError,
-  getOrderIds,
-  hasPermission,
-  isActiveRecord,
-  MUTATION_TYPES,
-  ROLES,
-  takePage,
-} from '@tillwell/core';
+import {hasPermission, isActiveRecord, ROLES} from '@tillwell/core';
 import {
   countUnconfirmedMutations,
   readUnconfirmedMutations,
 } from 'database/readMutations';
-import {
-  blockMutations,
-  countQueuedMutations,
-  listBlockedEntries,
-  listQueuedJson,
-  listQueueHeaders,
-} from 'database/repositories/syncQueue';
+import {countQueuedMutations} from 'database/repositories/syncQueue';
 import {findRows} from 'database/rows';
-import {createBatchSize} from './batchSize';
-import {storePushReply} from './pushResults';
+import {createPushRequests} from './pushRequests';
+import {takeQueueBatch} from './queueBatches';
 
-/** Returns whose token a queue entry goes out with, or null for the device's. */
-function getSenderId({type, userId, approverId}, sessionTokens) {
-  const needsUser = !hasPermission('cashier', MUTATION_TYPES[type].permission);
-  const candidateIds = [approverId, needsUser ? userId : null];
-  return candidateIds.find(id => id && sessionTokens[id]) ?? null;
-}
+const isStored = ({status}) => status === 200 || status === 409;
 
-/** Returns the leading entries that share one sender. */
-async function readQueueBatch(executor, {limit, sessionTokens}) {
-  const page = takePage(await listQueueHeaders(executor, limit));
-  if (page.length === 0) {
-    return null;
-  }
-  const senderIds = page.map(header => getSenderId(header, sessionTokens));
-  const endIndex = senderIds.findIndex(id => id !== senderIds[0]);
-  const headers = endIndex === -1 ? page : page.slice(0, endIndex);
-  const lastSequence = headers[headers.length - 1].sequence;
-  return {
-    senderId: senderIds[0],
-    headers,
-    jsonTexts: await listQueuedJson(executor, lastSequence),
-  };
-}
+export function createPush(context, connection) {
+  const {database} = context;
+  const {tokens} = connection;
+  const {getBatchLimit, startPush} = createPushRequests(context, connection);
 
-/** Returns the ids in `batch` that follow a blocked mutation of the same order. */
-async function findWaitingIds(executor, {headers, jsonTexts}) {
-  const blockedEntries = await listBlockedEntries(executor);
-  const blockedOrderIds = new Set(
-    blockedEntries.flatMap(({mutation}) => getOrderIds(mutation)),
-  );
-  const isWaiting = (header, index) =>
-    getOrderIds(JSON.parse(jsonTexts[index])).some(orderId =>
-      blockedOrderIds.has(orderId),
-    );
-  return blockedOrderIds.size > 0
-    ? headers.filter(isWaiting).map(header => header.id)
-    : [];
-}
-
-export function createPush({database, platform}, connection) {
-  const {tokens, callAsDevice, callAsUser} = connection;
-  const batchSize = createBatchSize(platform.clock);
-
-  async function sendBatch({senderId, jsonTexts, isRecovery = false}) {
-    const body = `{"isRecovery":${isRecovery},"mutations":[${jsonTexts.join()}]}`;
-    try {
-      return await batchSize.measureRequest(jsonTexts.length, () =>
-        senderId
-          ? callAsUser(senderId, 'pushMutations', {body})
-          : callAsDevice('pushMutations', {body}),
-      );
-    } catch (error) {
-      // A mutation that is too large by itself would hold up the queue forever.
-      if (error.code === 'requestTooLarge' && jsonTexts.length === 1) {
-        const {code, message} = error;
-        const {id} = JSON.parse(jsonTexts[0]);
-        return {results: [{id, status: 422, code, message}], records: {}};
-      }
-      throw error;
-    }
+  /** Returns null if the queue holds nothing to send besides `prerequisiteIds`. */
+  async function startQueuePush(prerequisiteIds) {
+    const batch = await takeQueueBatch(database, {
+      limit: getBatchLimit(),
+      sessionTokens: await tokens.getSessionTokens(),
+      sentIds: prerequisiteIds,
+    });
+    return batch && startPush({...batch, prerequisiteIds});
   }
 
-  /** Returns the results, or null when the sender's token was refused and is now discarded. */
-  async function pushBatch(batch) {
-    let reply;
+  /**
+   * Sends each further batch while the host works on the one before, which it names
+   * as its prerequisite. Ends at a batch that is not stored whole. No request outlives the call.
+   */
+  async function pushOverlappingBatches(firstPush, reportResults) {
+    let push = firstPush;
+    let nextPush = null;
     try {
-      reply = await sendBatch(batch);
-    } catch (error) {
-      if (error.code === 'signInRequired') {
-        return null;
+      while (push) {
+        const isInFlight = await push.waitForUpload();
+        nextPush = isInFlight ? await startQueuePush(push.batch.ids) : null;
+        const results = await push.finish();
+        reportResults(results);
+        push = results.length > 0 && results.every(isStored) ? nextPush : null;
       }
-      throw error;
+    } finally {
+      await Promise.all([push?.settled, nextPush?.settled]);
     }
-    const {jsonTexts} = batch;
-    if (reply.results.length !== jsonTexts.length) {
-      throw new DomainError('invalidReply', 'results does not match the batch');
-    }
-    const now = platform.clock.getTime();
-    await database.write(transaction =>
-      storePushReply(transaction, {...reply, jsonTexts, now}),
-    );
-    return reply.results;
   }
 
   async function pushQueue(reportProgress) {
     const totalCount = await countQueuedMutations(database);
     let doneCount = 0;
-    for (;;) {
-      const options = {
-        limit: batchSize.getLimit(),
-        sessionTokens: await tokens.getSessionTokens(),
-      };
-      const batch = await database.read(executor =>
-        readQueueBatch(executor, options),
-      );
-      if (!batch) {
-        return;
-      }
-      if (doneCount > 0) {
+    function reportResults(results) {
+      doneCount += results.length;
+      if (doneCount > 0 && doneCount < totalCount) {
         reportProgress({doneCount, totalCount});
       }
-      const waitingIds = await findWaitingIds(database, batch);
-      if (waitingIds.length > 0) {
-        await database.write(transaction =>
-          blockMutations(transaction, waitingIds, 'orderWaiting'),
-        );
-      } else {
-        doneCount += (await pushBatch(batch))?.length ?? 0;
-      }
+    }
+    let push;
+    while ((push = await startQueuePush([]))) {
+      await pushOverlappingBatches(push, reportResults);
     }
   }
 
@@ -161,11 +87,15 @@ export function createPush({database, platform}, connection) {
       }
       reportProgress({doneCount, totalCount});
       const mutations = await database.read(executor =>
-        readUnconfirmedMutations(executor, batchSize.getLimit()),
+        readUnconfirmedMutations(executor, getBatchLimit()),
       );
       const jsonTexts = mutations.map(mutation => JSON.stringify(mutation));
-      const results = await pushBatch({senderId, jsonTexts, isRecovery: true});
-      const answers = results?.filter(({status}) => status !== 403) ?? [];
+      const results = await startPush({
+        senderId,
+        jsonTexts,
+        isRecovery: true,
+      }).finish();
+      const answers = results.filter(({status}) => status !== 403);
       doneCount += answers.length;
       if (answers.length < jsonTexts.length || jsonTexts.length === 0) {
         if (isUpload) {
