@@ -83,23 +83,21 @@ export const MUTATION_TYPES = {
   correction: {permission: 'resolveReviews', tables: EFFECT_TABLES},
 };
 
-/** Compiled schemas parse several times faster. Each compiles on first use, not at startup. */
-const ROW_LIST_SCHEMAS = Object.fromEntries(
-  Object.entries(TABLE_SCHEMAS).map(([table, schema]) => [
-    table,
-    z.lazy(() => z.compile(z.array(schema))).optional(),
-  ]),
-);
-
 function createMutationSchema([type, {tables}]) {
-  const rowFields = tables.map(table => [table, ROW_LIST_SCHEMAS[table]]);
+  const rowFields = tables.map(table => [
+    table,
+    z.array(TABLE_SCHEMAS[table]).optional(),
+  ]);
   return z.object({
     id: idField,
     type: z.literal(type),
     userId: idField,
     deviceId: idField,
     createdAt: timestampField,
-    rows: z.strictObject(Object.fromEntries(rowFields)),
+    // A compiled schema parses several times faster. This compiles on first use, not at startup.
+    rows: z.lazy(() =>
+      z.compile(z.strictObject(Object.fromEntries(rowFields))),
+    ),
   });
 }
 
