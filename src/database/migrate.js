@@ -5,6 +5,8 @@ import {MIGRATIONS} from './migrations';
 export async function migrateDatabase(database) {
   await database.query('PRAGMA foreign_keys = ON');
   await database.query('PRAGMA synchronous = FULL');
+  // Statement journals and sorts would otherwise spill to temporary files.
+  await database.query('PRAGMA temp_store = MEMORY');
   // 16 MB holds the search indexes of 50,000 products.
   await database.query('PRAGMA cache_size = -16000');
 

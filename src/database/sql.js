@@ -1,28 +1,63 @@
 import {splitIntoChunks} from '@tillwell/core';
 
-/** The limit of SQLite 3.9, which Android 7 ships. */
+// The limits of SQLite 3.9, which Android 7 ships.
 const MAX_BOUND_VARIABLES = 999;
+const MAX_VALUES_ROWS = 500;
 
 export function createPlaceholders(count) {
   return Array(count).fill('?').join(', ');
 }
 
-/** Inserts `valueLists` (arrays in `columns` order) in as few statements as fit. */
+/** The first column counts as varying, since a row of VALUES cannot be empty. */
+function classifyColumns(valueLists) {
+  const [firstValues] = valueLists;
+  const indexes = [...firstValues.keys()];
+  const constantIndexes = indexes.filter(
+    index =>
+      index > 0 &&
+      valueLists.every(values => values[index] === firstValues[index]),
+  );
+  return {
+    constantIndexes,
+    varyingIndexes: indexes.filter(index => !constantIndexes.includes(index)),
+  };
+}
+
+/**
+ * Inserts `valueLists` (arrays in `columns` order) in as few statements as fit. A constant
+ * column is bound once per statement. OR FAIL spares SQLite a statement journal, and
+ * leaves the rollback to the caller's transaction.
+ */
 export async function insertValues(
-  executor,
+  transaction,
   {table, columns, valueLists, shouldReplace = false},
 ) {
-  const prefix = `INSERT ${
-    shouldReplace ? 'OR REPLACE ' : ''
-  }INTO ${table} (${columns.join(', ')}) VALUES `;
-  const rowPlaceholders = `(${createPlaceholders(columns.length)})`;
-  const chunkSize = Math.floor(MAX_BOUND_VARIABLES / columns.length);
+  if (valueLists.length === 0) {
+    return;
+  }
+  const {constantIndexes, varyingIndexes} = classifyColumns(valueLists);
+  const names = [...constantIndexes, ...varyingIndexes].map(
+    index => columns[index],
+  );
+  const constants = constantIndexes.map(index => valueLists[0][index]);
+  const prefix = `INSERT OR ${
+    shouldReplace ? 'REPLACE' : 'FAIL'
+  } INTO ${table} (${names.join(', ')})
+    SELECT ${'?, '.repeat(constants.length)}* FROM`;
+  const rowPlaceholders = `(${createPlaceholders(varyingIndexes.length)})`;
+  const chunkSize = Math.min(
+    MAX_VALUES_ROWS,
+    Math.floor(
+      (MAX_BOUND_VARIABLES - constants.length) / varyingIndexes.length,
+    ),
+  );
   for (const chunk of splitIntoChunks(valueLists, chunkSize)) {
-    await executor.query(
-      prefix + Array(chunk.length).fill(rowPlaceholders).join(', '),
-      // Several times faster than `flat()`.
-      [].concat(...chunk),
-    );
+    const params = [...constants];
+    for (const values of chunk) {
+      varyingIndexes.forEach(index => params.push(values[index]));
+    }
+    const rows = Array(chunk.length).fill(rowPlaceholders).join(', ');
+    await transaction.query(`${prefix} (VALUES ${rows})`, params);
   }
 }
 
