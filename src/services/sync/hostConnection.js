@@ -10,21 +10,23 @@ export function createHostConnection(context) {
   const tokens = createTokenStore(context);
   const sessionExpiries = createEmitter();
 
-  async function callHost(name, request) {
+  /**
+   * Returns `call(name, request)`, which reads no database and so works inside a
+   * transaction. It throws `deviceRevoked` when the host no longer knows the credential.
+   */
+  async function createDeviceCaller() {
     const {address} = await getClientState(context.database);
-    return callApi(name, {address, ...request});
+    const token = await tokens.getDeviceToken();
+    return (name, request) =>
+      callApi(name, {...request, address, token}).catch(error => {
+        throw error.code === 'unauthorized'
+          ? new DomainError('deviceRevoked', error.message)
+          : error;
+      });
   }
 
-  /** Throws `deviceRevoked` when the host no longer knows the credential. */
   async function callAsDevice(name, request) {
-    try {
-      const token = await tokens.getDeviceToken();
-      return await callHost(name, {...request, token});
-    } catch (error) {
-      throw error.code === 'unauthorized'
-        ? new DomainError('deviceRevoked', error.message)
-        : error;
-    }
+    return (await createDeviceCaller())(name, request);
   }
 
   /** Throws `signInRequired` when the user has no token that the host accepts. */
@@ -33,8 +35,9 @@ export function createHostConnection(context) {
     if (!token) {
       throw new DomainError('signInRequired', `User ${userId} has no token`);
     }
+    const {address} = await getClientState(context.database);
     try {
-      return await callHost(name, {...request, token});
+      return await callApi(name, {...request, address, token});
     } catch (error) {
       if (error.code !== 'unauthorized') {
         throw error;
@@ -45,5 +48,12 @@ export function createHostConnection(context) {
     }
   }
 
-  return {tokens, sessionExpiries, callApi, callAsDevice, callAsUser};
+  return {
+    tokens,
+    sessionExpiries,
+    callApi,
+    createDeviceCaller,
+    callAsDevice,
+    callAsUser,
+  };
 }

@@ -7,11 +7,13 @@ import {
   storeRecordsOfKnownMutations,
   updateClientState,
 } from 'database/repositories/clientState';
-import {updateDevice} from 'database/repositories/device';
+import {getDevice, updateDevice} from 'database/repositories/device';
 import {getHost, updateHost} from 'database/repositories/hostState';
 import {listRecords} from 'database/repositories/records';
-import {yieldToEventLoop} from '../yieldToEventLoop';
 import {createBatchSize} from './batchSize';
+import {createPageReader} from './pageReader';
+
+const FIRST_SYNC_PAGES_PER_TRANSACTION = 10;
 
 async function storeMutations(transaction, mutations, {now, isBulkLoad}) {
   const storedMutations = await applyMutations(transaction, mutations, {
@@ -53,66 +55,74 @@ async function storePage(transaction, {page, state, now}) {
   }
 }
 
+/** An idle poll writes nothing. */
+async function hasNews(executor, page, state) {
+  return (
+    page.mutations.length > 0 ||
+    !state.isFirstPullComplete ||
+    page.canSendMail !== Boolean(state.canSendMail) ||
+    page.lastRegisterNumber !== (await getHost(executor)).lastRegisterNumber
+  );
+}
+
+/** A device without a location cannot sell yet, so its long transactions hold up no one. */
+async function getPagesPerTransaction(executor) {
+  const {locationId} = await getDevice(executor);
+  return locationId ? 1 : FIRST_SYNC_PAGES_PER_TRANSACTION;
+}
+
 /** Returns `pullMutations(reportProgress)`, which stores pages until none remains. */
-export function createPull({database, platform}, {callAsDevice}) {
-  const batchSize = createBatchSize(platform.clock);
+export function createPull({database, platform}, {createDeviceCaller}) {
+  const {clock} = platform;
+  const batchSize = createBatchSize(clock);
 
-  function fetchPage(since) {
-    const limit = batchSize.getLimit();
-    return batchSize.measureRequest(limit, () =>
-      callAsDevice('pullMutations', {query: {since, limit}}),
-    );
-  }
-
-  /** An idle poll writes nothing. */
-  async function hasNews(page, state) {
-    return (
-      page.mutations.length > 0 ||
-      !state.isFirstPullComplete ||
-      page.canSendMail !== Boolean(state.canSendMail) ||
-      page.lastRegisterNumber !== (await getHost(database)).lastRegisterNumber
-    );
-  }
-
-  async function storeNews(page, state) {
-    if (await hasNews(page, state)) {
-      const now = platform.clock.getTime();
-      await database.write(transaction =>
-        storePage(transaction, {page, state, now}),
-      );
+  /** Stores up to `maxCount` pages, each while the next is fetched. A failed request ends it early. */
+  async function storePages(transaction, {pages, state, maxCount}) {
+    for (let count = 0; count < maxCount; count++) {
+      const page = await pages.peekPage();
+      if (page?.epoch !== state.epoch) {
+        return;
+      }
+      await pages.advance(page);
+      await storePage(transaction, {page, state, now: clock.getTime()});
     }
   }
 
-  /** Fetches the next page while `page` is stored. Neither outlives the call. */
-  async function storeAndFetchNext(page, state) {
-    const [fetched, stored] = await Promise.allSettled([
-      fetchPage(page.cursor),
-      // The request leaves the JavaScript thread before the work that would hold it back.
-      yieldToEventLoop().then(() => storeNews(page, state)),
-    ]);
-    const failure = [stored, fetched].find(({status}) => status === 'rejected');
-    if (failure) {
-      throw failure.reason;
+  async function storeAllPages(pages) {
+    const maxCount = await getPagesPerTransaction(database);
+    for (let page; (page = await pages.getPage()); ) {
+      const state = await getClientState(database);
+      if (page.epoch !== state.epoch) {
+        await database.write(transaction =>
+          adoptEpoch(transaction, page.epoch),
+        );
+        pages.restart();
+      } else if (
+        page.remainingCount > 0 ||
+        (await hasNews(database, page, state))
+      ) {
+        await database.write(transaction =>
+          storePages(transaction, {pages, state, maxCount}),
+        );
+      } else {
+        return;
+      }
     }
-    return fetched.value;
   }
 
   return async function pullMutations(reportProgress) {
-    let doneCount = 0;
-    let page = await fetchPage((await getClientState(database)).cursor);
-    for (;;) {
-      const state = await getClientState(database);
-      const {epoch, mutations, remainingCount} = page;
-      if (epoch !== state.epoch) {
-        await database.write(transaction => adoptEpoch(transaction, epoch));
-        page = await fetchPage(0);
-      } else if (remainingCount > 0) {
-        doneCount += mutations.length;
-        reportProgress({doneCount, totalCount: doneCount + remainingCount});
-        page = await storeAndFetchNext(page, state);
-      } else {
-        return storeNews(page, state);
-      }
-    }
+    const callHost = await createDeviceCaller();
+    const pages = createPageReader({
+      cursor: (await getClientState(database)).cursor,
+      reportProgress,
+      fetchPage(since) {
+        const limit = batchSize.getLimit();
+        return batchSize.measureRequest(limit, () =>
+          callHost('pullMutations', {query: {since, limit}}),
+        );
+      },
+    });
+    // No request outlives the call.
+    await storeAllPages(pages).finally(pages.peekPage);
   };
 }
