@@ -206,7 +206,7 @@ test('a sale completes between the chunks of an import', async () => {
 
   await shop.services.importing.importRows({
     actorId: shop.ownerId,
-    ...(await openCsv(shop, createLongCatalog(1000))),
+    ...(await openCsv(shop, createLongCatalog(3000))),
     onProgress: () => (sale ??= shop.sell([{product}])),
   });
 
@@ -214,8 +214,26 @@ test('a sale completes between the chunks of an import', async () => {
   expect(shop.selectRows('mutations').at(-1).type).toBe('import');
 });
 
+test('new categories keep the order and spelling of their first mention', async () => {
+  const laterRows = Array.from(
+    {length: 1000},
+    (item, index) => `Anise ${index},SPICES,1`,
+  );
+  await importCsv(
+    shop,
+    ['Name,Category,Price', 'Zest,Spices,1', 'Milk,Dairy,1', ...laterRows].join(
+      '\n',
+    ),
+  );
+
+  const categories = shop.platform.database.selectAll(
+    'SELECT name FROM categories ORDER BY sortOrder',
+  );
+  expect(categories).toEqual([{name: 'Spices'}, {name: 'Dairy'}]);
+});
+
 test('a failure at any statement leaves whole rows, and a second import adds the rest', async () => {
-  const rowCount = 260;
+  const rowCount = 1010;
   const content = createLongCatalog(rowCount);
   const savedCounts = new Set();
   for (let failingIndex = 0; ; failingIndex++) {
@@ -243,5 +261,5 @@ test('a failure at any statement leaves whole rows, and a second import adds the
     shop.platform.database.close();
   }
 
-  expect([...savedCounts]).toEqual([0, 250]);
+  expect([...savedCounts]).toEqual([0, 1000]);
 });

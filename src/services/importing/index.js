@@ -1,25 +1,48 @@
-import {DomainError, splitIntoChunks} from '@tillwell/core';
+import {
+  DomainError,
+  groupBy,
+  normalizeSearchText,
+  splitIntoChunks,
+} from '@tillwell/core';
 import {getDevice} from 'database/repositories/device';
 import {findRowById} from 'database/rows';
 import {matchColumns} from './matchColumns';
 import {planImport} from './planImport';
 import {assertFileSize, readTable} from './readTable';
-import {loadReferenceIds, saveWrites} from './writeImport';
+import {loadReferences, saveWrites} from './writeImport';
 
 /** A sale waits for at most one transaction of this many rows. */
-const ROWS_PER_TRANSACTION = 250;
+const ROWS_PER_TRANSACTION = 1000;
 const SAMPLE_ROW_COUNT = 20;
+
+function sortByName(writes) {
+  const groups = groupBy(writes, write => normalizeSearchText(write.name));
+  return [...groups.keys()].sort().flatMap(name => groups.get(name));
+}
+
+/**
+ * Products have several large indexes by name, of which a transaction writes few pages
+ * in that order. Other imports keep the file's order, which an export then repeats.
+ */
+function splitIntoTransactions(kind, writes) {
+  const shouldSort =
+    kind === 'products' && writes.length > ROWS_PER_TRANSACTION;
+  return splitIntoChunks(
+    shouldSort ? sortByName(writes) : writes,
+    ROWS_PER_TRANSACTION,
+  );
+}
 
 export function createImportingService(context, services) {
   const {database, platform, authorize, runAction} = context;
 
   async function savePlan({actorId, table: {kind}, onProgress}, {writes}) {
-    const referenceIds = await loadReferenceIds(database);
+    const references = await loadReferences(database, writes);
     let savedCount = 0;
-    for (const chunk of splitIntoChunks(writes, ROWS_PER_TRANSACTION)) {
+    for (const chunk of splitIntoTransactions(kind, writes)) {
       try {
         await runAction({type: 'import', actorId}, action =>
-          saveWrites(action, {kind, writes: chunk, referenceIds}),
+          saveWrites(action, {kind, writes: chunk, references}),
         );
       } catch (error) {
         throw savedCount === 0

@@ -25,7 +25,7 @@ function getChanges({id, ...values}, record, store) {
 }
 
 /**
- * Compares a table with the shop. Returns `writes` as `{recordId, changes}`,
+ * Compares a table with the shop. Returns `writes` as `{recordId, name, changes}`,
  * with a null id for a new record, and the `summary` that the user sees.
  */
 export async function planImport(database, {table, columns}) {
@@ -53,7 +53,11 @@ export async function planImport(database, {table, columns}) {
         details: {},
       });
     } else if (Object.keys(changes).length > 0) {
-      writes.push({recordId: record?.id ?? null, changes});
+      writes.push({
+        recordId: record?.id ?? null,
+        name: changes.name ?? record.name,
+        changes,
+      });
     } else {
       unchangedCount += 1;
     }

@@ -10,19 +10,28 @@ const REFERENCES = [
   {field: 'supplier', table: 'suppliers', idField: 'supplierId'},
 ];
 
-/** Returns the ids of categories and suppliers, by table and normalized name. */
-export async function loadReferenceIds(executor) {
-  const referenceIds = {};
-  for (const {table} of REFERENCES) {
+/**
+ * Returns the categories and suppliers as `{id, name, index}`, by table and normalized name.
+ * One that only `writes` name has no `id` yet, and the spelling and position of its first mention.
+ */
+export async function loadReferences(executor, writes) {
+  const references = {};
+  for (const {field, table} of REFERENCES) {
     const records = await findNamedRecords(executor, table);
-    referenceIds[table] = new Map(
-      records.map(({id, name}) => [normalizeName(name), id]),
+    const byName = new Map(
+      records.map(record => [normalizeName(record.name), record]),
     );
+    for (const name of new Set(writes.map(({changes}) => changes[field]))) {
+      if (name && !byName.has(normalizeName(name))) {
+        byName.set(normalizeName(name), {id: null, name, index: byName.size});
+      }
+    }
+    references[table] = byName;
   }
-  return referenceIds;
+  return references;
 }
 
-function createReferencedRecord(action, {table, name, index}) {
+function createReferencedRecord(action, table, {name, index}) {
   const color = CATEGORY_COLORS[index % CATEGORY_COLORS.length];
   return action.createVersion(
     null,
@@ -30,21 +39,19 @@ function createReferencedRecord(action, {table, name, index}) {
   );
 }
 
-/** Returns the rows of one product, with a category or supplier that `referenceIds` lacks. */
-function createProductRows(action, previous, changes, referenceIds) {
+/** Returns the rows of one product, with its category or supplier if that has no `id` yet. */
+function createProductRows(action, previous, changes, references) {
   const product = action.createVersion(previous, changes);
   product.price ??= null;
   const rows = {products: [product]};
   for (const {field, table, idField} of REFERENCES) {
-    const name = changes[field];
-    const idsByName = referenceIds[table];
-    if (name && !idsByName.has(normalizeName(name))) {
-      const index = idsByName.size;
-      rows[table] = [createReferencedRecord(action, {table, name, index})];
-      idsByName.set(normalizeName(name), rows[table][0].id);
-    }
-    if (name) {
-      product[idField] = idsByName.get(normalizeName(name));
+    if (changes[field]) {
+      const reference = references[table].get(normalizeName(changes[field]));
+      if (!reference.id) {
+        rows[table] = [createReferencedRecord(action, table, reference)];
+        reference.id = rows[table][0].id;
+      }
+      product[idField] = reference.id;
     }
   }
   return rows;
@@ -68,7 +75,7 @@ async function addStockMoves(action, rowSets) {
 }
 
 /** Stores one mutation per element of `writes`, each on top of the record's current version. */
-export async function saveWrites(action, {kind, writes, referenceIds}) {
+export async function saveWrites(action, {kind, writes, references}) {
   const recordsById = indexById(
     await findRows(
       action.transaction,
@@ -80,7 +87,7 @@ export async function saveWrites(action, {kind, writes, referenceIds}) {
   const rowSets = writes.map(({recordId, changes}) => {
     const previous = recordsById.get(recordId) ?? null;
     return kind === 'products'
-      ? createProductRows(action, previous, changes, referenceIds)
+      ? createProductRows(action, previous, changes, references)
       : {[kind]: [action.createVersion(previous, changes)]};
   });
   if (kind === 'products') {
