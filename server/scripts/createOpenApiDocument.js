@@ -1,9 +1,9 @@
 import {
+  bulkMutationSchema,
   ENDPOINTS,
   ERROR_STATUSES,
   errorReplySchema,
   groupBy,
-  mutationSchema,
   TABLE_SCHEMAS,
 } from '@tillwell/core';
 import {z} from 'zod';
@@ -79,7 +79,7 @@ function createComponentSchemas() {
   const replyEntries = [
     ...endpoints.map(([name, {reply}]) => [`${capitalize(name)}Reply`, reply]),
     ['ErrorReply', errorReplySchema],
-    ['Mutation', mutationSchema],
+    ['Mutation', bulkMutationSchema],
     ...Object.entries(TABLE_SCHEMAS).map(([table, schema]) => [
       `${capitalize(table)}Row`,
       schema,

@@ -1,5 +1,6 @@
 import {
   assertPermission,
+  bulkMutationSchema,
   createNextVersion,
   MUTATION_TYPES,
   mutationSchema,
@@ -12,6 +13,8 @@ import {
   getStore,
 } from 'database/repositories/device';
 import {findRowById} from 'database/rows';
+
+const MIN_BULK_COUNT = 100;
 
 /** The tools to build and store the rows of one user action, all stamped with one moment. */
 export async function createAction(
@@ -38,8 +41,10 @@ export async function createAction(
 
   /** Stores one mutation per element of `rowSets`. */
   function saveMutations(rowSets) {
+    const schema =
+      rowSets.length >= MIN_BULK_COUNT ? bulkMutationSchema : mutationSchema;
     const mutations = rowSets.map(rows =>
-      parseOrThrow(mutationSchema, {
+      parseOrThrow(schema, {
         id: createId(),
         type,
         userId: actorId,

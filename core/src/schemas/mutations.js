@@ -83,26 +83,32 @@ export const MUTATION_TYPES = {
   correction: {permission: 'resolveReviews', tables: EFFECT_TABLES},
 };
 
-function createMutationSchema([type, {tables}]) {
-  const rowFields = tables.map(table => [
-    table,
-    z.array(TABLE_SCHEMAS[table]).optional(),
-  ]);
-  return z.object({
-    id: idField,
-    type: z.literal(type),
-    userId: idField,
-    deviceId: idField,
-    createdAt: timestampField,
-    // A compiled schema parses several times faster. This compiles on first use, not at startup.
-    rows: z.lazy(() =>
-      z.compile(z.strictObject(Object.fromEntries(rowFields))),
-    ),
+/** `wrapRows` takes and returns the schema of one type's `rows`. */
+function createMutationSchema(wrapRows) {
+  const typeSchemas = Object.entries(MUTATION_TYPES).map(([type, {tables}]) => {
+    const rowFields = tables.map(table => [
+      table,
+      z.array(TABLE_SCHEMAS[table]).optional(),
+    ]);
+    return z.object({
+      id: idField,
+      type: z.literal(type),
+      userId: idField,
+      deviceId: idField,
+      createdAt: timestampField,
+      rows: wrapRows(z.strictObject(Object.fromEntries(rowFields))),
+    });
   });
+  return z.discriminatedUnion('type', typeSchemas);
 }
 
 /** One user action with all its rows: `rows` maps a table name to an array. */
-export const mutationSchema = z.discriminatedUnion(
-  'type',
-  Object.entries(MUTATION_TYPES).map(createMutationSchema),
+export const mutationSchema = createMutationSchema(rowsSchema => rowsSchema);
+
+/**
+ * The same rules, several times faster for many mutations. Each type is compiled on
+ * first use, which takes too long for a sale at the counter.
+ */
+export const bulkMutationSchema = z.lazy(() =>
+  createMutationSchema(rowsSchema => z.lazy(() => z.compile(rowsSchema))),
 );

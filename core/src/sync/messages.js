@@ -11,7 +11,7 @@ import {
   pinField,
   timestampField,
 } from '../schemas/fields.js';
-import {mutationSchema, RECORD_TABLES} from '../schemas/mutations.js';
+import {bulkMutationSchema, RECORD_TABLES} from '../schemas/mutations.js';
 import {RECORD_SCHEMAS} from '../schemas/records.js';
 import {CREDENTIAL_PATTERN} from './access.js';
 import {JOIN_SECRET_PATTERN} from './joinCodes.js';
@@ -95,7 +95,7 @@ export const pullQuerySchema = z.object({
 
 export const pullReplySchema = epochReplySchema.extend({
   // In `syncedAt` order. A record appears only in the mutation of its current version.
-  mutations: z.array(mutationSchema),
+  mutations: z.array(bulkMutationSchema),
   // The `syncedAt` of the last mutation, or `since` for an empty page.
   cursor: z.int().min(0),
   // The number of mutations after `cursor`.

@@ -1,5 +1,5 @@
 import {RECORD_SCHEMAS} from '../schemas/records.js';
-import {mutationSchema} from '../schemas/mutations.js';
+import {bulkMutationSchema} from '../schemas/mutations.js';
 import {describeSchemaError} from './errors.js';
 import {assertMutationConsistent} from './mutationChecks.js';
 
@@ -21,7 +21,7 @@ function findRuleError(mutation) {
  */
 export function parsePushBatch(inputs) {
   return inputs.map(input => {
-    const {success, data, error} = mutationSchema.safeParse(input);
+    const {success, data, error} = bulkMutationSchema.safeParse(input);
     return success
       ? {id: input.id, input, mutation: data, ruleError: findRuleError(data)}
       : {id: input.id, input, schemaError: describeSchemaError(error)};

@@ -1,7 +1,7 @@
 import {
+  bulkMutationSchema,
   DomainError,
   idField,
-  mutationSchema,
   nameField,
   optionalIdField,
   TABLE_COLUMNS,
@@ -113,7 +113,7 @@ export function parseMutationLine(line, {columns}) {
     for (const [table, valueLists] of Object.entries(mutation.rows)) {
       mutation.rows[table] = decodeRows(valueLists, columns[table]);
     }
-    return mutationSchema.parse(mutation);
+    return bulkMutationSchema.parse(mutation);
   });
 }
 
