@@ -1,7 +1,6 @@
 import {
-  estimateMutationBytes,
-  getFirstSyncedAt,
   LEDGER_TABLES,
+  numberMutations,
   RECORD_TABLES,
   TABLE_COLUMNS,
 } from '@tillwell/core';
@@ -36,16 +35,6 @@ async function filterUnknownMutations(transaction, mutations) {
   );
   const seenIds = new Set(knownHeaders.map(header => header.id));
   return mutations.filter(({id}) => !seenIds.has(id) && seenIds.add(id));
-}
-
-function numberMutations(mutations, {lastSequence, lastSyncedAt}, options) {
-  const firstSyncedAt = getFirstSyncedAt({lastSyncedAt, now: options.now});
-  return mutations.map((mutation, index) => ({
-    ...mutation,
-    sequence: lastSequence + index + 1,
-    syncedAt: options.shouldQueue ? null : firstSyncedAt + index,
-    byteCount: estimateMutationBytes(mutation),
-  }));
 }
 
 export function collectEntries(mutations, table) {
@@ -119,10 +108,15 @@ export async function applyMutations(
   const isClient = logState.mode === 'client';
   const shouldQueue = isClient && origin === 'local';
   const firstSequence = logState.lastSequence + 1;
-  const numberedMutations = numberMutations(unknownMutations, logState, {
+  const numberedMutations = numberMutations(unknownMutations, {
+    ...logState,
     now,
-    shouldQueue,
   });
+  if (shouldQueue) {
+    numberedMutations.forEach(mutation => {
+      mutation.syncedAt = null;
+    });
+  }
   await insertValues(transaction, {
     table: 'mutations',
     columns: HEADER_COLUMNS,

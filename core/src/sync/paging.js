@@ -4,7 +4,7 @@ import {MAX_BATCH_BYTES} from './limits.js';
 const BYTES_PER_ROW = 300;
 
 /** Estimates the JSON size without serializing. A host stores it with each mutation. */
-export function estimateMutationBytes({rows}) {
+function estimateMutationBytes(rows) {
   return (
     BYTES_PER_ROW +
     sumBy(Object.values(rows), tableRows =>
@@ -28,9 +28,23 @@ export function takePage(headers) {
   return endIndex === -1 ? headers : headers.slice(0, endIndex);
 }
 
-/** The `syncedAt` of the first of a batch's mutations; each next one adds 1. */
-export function getFirstSyncedAt({lastSyncedAt, now}) {
-  return Math.max(now, lastSyncedAt + 1);
+/** Returns `mutations` with the `sequence`, `syncedAt` and `byteCount` that append them to a log. */
+export function numberMutations(mutations, {lastSequence, lastSyncedAt, now}) {
+  const firstSyncedAt = Math.max(now, lastSyncedAt + 1);
+  // Naming each field is several times faster than a spread.
+  return mutations.map(
+    ({id, type, userId, deviceId, createdAt, rows}, index) => ({
+      id,
+      type,
+      userId,
+      deviceId,
+      createdAt,
+      rows,
+      sequence: lastSequence + index + 1,
+      syncedAt: firstSyncedAt + index,
+      byteCount: estimateMutationBytes(rows),
+    }),
+  );
 }
 
 /**

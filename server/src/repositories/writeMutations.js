@@ -1,9 +1,4 @@
-import {
-  estimateMutationBytes,
-  getFirstSyncedAt,
-  isConstant,
-  isRecordTable,
-} from '@tillwell/core';
+import {isConstant, isRecordTable, numberMutations} from '@tillwell/core';
 import {SYNCED_TABLES} from '../database/columns.js';
 import {buildRejectionDeletion} from './rejections.js';
 
@@ -99,16 +94,11 @@ export async function writeMutations(
   if (mutations.length === 0) {
     return [];
   }
-  const firstSyncedAt = getFirstSyncedAt({
+  const numberedMutations = numberMutations(mutations, {
+    lastSequence: lastMutation.sequence,
     lastSyncedAt: lastMutation.syncedAt,
     now,
   });
-  const numberedMutations = mutations.map((mutation, index) => ({
-    ...mutation,
-    syncedAt: firstSyncedAt + index,
-    sequence: lastMutation.sequence + index + 1,
-    byteCount: estimateMutationBytes(mutation),
-  }));
   const statements = [
     buildInsert(
       transaction,

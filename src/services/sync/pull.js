@@ -13,7 +13,7 @@ import {listRecords} from 'database/repositories/records';
 import {createBatchSize} from './batchSize';
 import {createPageReader} from './pageReader';
 
-const FIRST_SYNC_PAGES_PER_TRANSACTION = 10;
+const FIRST_SYNC_PAGES_PER_TRANSACTION = 20;
 
 async function storeMutations(transaction, mutations, {now, isBulkLoad}) {
   const storedMutations = await applyMutations(transaction, mutations, {

@@ -2,7 +2,7 @@ import {readBooks} from 'test/sync/books';
 import {createSyncedShop, synchronizeAll} from 'test/sync/createSyncedShop';
 import {createNetworkError} from 'test/sync/memoryNetwork';
 
-const SALE_COUNT = 14;
+const SALE_COUNT = 24;
 
 let shop;
 let host;
