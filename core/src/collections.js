@@ -20,10 +20,6 @@ export function indexById(items) {
   return new Map(items.map(item => [item.id, item]));
 }
 
-export function isConstant(values) {
-  return values.every(value => value === values[0]);
-}
-
 export function splitIntoChunks(items, chunkSize) {
   const chunks = [];
   for (let start = 0; start < items.length; start += chunkSize) {

@@ -1,5 +1,6 @@
 import {MAX_LISTED_REJECTIONS, rejectionListReplySchema} from '@tillwell/core';
 import {toColumnValues, toSelection} from '../database/columns.js';
+import {formatArray} from '../database/formatArray.js';
 
 const REJECTION_SELECTION = toSelection(
   Object.keys(rejectionListReplySchema.shape.rejections.element.shape),
@@ -29,6 +30,6 @@ export async function saveRejections(transaction, rejections) {
 
 export function buildRejectionDeletion(transaction, mutationIds) {
   return transaction.raw('DELETE FROM rejected_mutations WHERE id = ANY(?)', [
-    mutationIds,
+    formatArray(mutationIds),
   ]);
 }

@@ -1,5 +1,6 @@
 /* Queries on the synced tables. `table` is a key of TABLE_SCHEMAS. */
 import {SYNCED_TABLES} from '../database/columns.js';
+import {formatArray} from '../database/formatArray.js';
 
 export function selectRows(executor, table) {
   const {name, selectList} = SYNCED_TABLES[table];
@@ -7,13 +8,13 @@ export function selectRows(executor, table) {
 }
 
 /**
- * Binds `values` as one JSON array, so their number is not limited. That also hides
+ * Binds `values` as one array, so their number is not limited. The subquery hides
  * them from the planner, which takes longer to weigh each than to look it up.
  */
 export function whereAny(query, column, values) {
-  return query.whereRaw('?? = ANY(ARRAY(SELECT json_array_elements_text(?)))', [
+  return query.whereRaw('?? = ANY((SELECT ?::text[])::text[])', [
     column,
-    JSON.stringify(values),
+    formatArray(values),
   ]);
 }
 

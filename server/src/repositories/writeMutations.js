@@ -1,5 +1,6 @@
-import {isConstant, isRecordTable, numberMutations} from '@tillwell/core';
+import {isRecordTable, numberMutations} from '@tillwell/core';
 import {SYNCED_TABLES} from '../database/columns.js';
+import {formatArray} from '../database/formatArray.js';
 import {buildRejectionDeletion} from './rejections.js';
 
 const HEADER_COLUMNS = [
@@ -20,18 +21,11 @@ function addColumnValues(columns, rows) {
   }));
 }
 
-/**
- * Returns the SQL and the one binding for all values of a column, so a statement has
- * the same size for any number of rows. JSON.stringify is several times faster than
- * the driver's array encoding.
- */
+/** One binding holds all values of a column, so a statement has the same size for any number of rows. */
 function bindColumn({values, sqlType}) {
-  return isConstant(values)
+  return values.every(value => value === values[0])
     ? {sql: `?::${sqlType}`, binding: values[0]}
-    : {
-        sql: `json_array_elements_text(?)::${sqlType}`,
-        binding: JSON.stringify(values),
-      };
+    : {sql: `unnest(?::${sqlType}[])`, binding: formatArray(values)};
 }
 
 /** The arrays expand in step. `id` is unique, so several rows always have one. */
