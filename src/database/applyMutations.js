@@ -37,12 +37,21 @@ async function filterUnknownMutations(transaction, mutations) {
   return mutations.filter(({id}) => !seenIds.has(id) && seenIds.add(id));
 }
 
-export function collectEntries(mutations, table) {
-  const entries = [];
+/** Returns a Map from each table that has rows to their entries, `{row, sequence}`. */
+export function groupEntriesByTable(mutations) {
+  const entriesByTable = new Map();
   for (const {rows, sequence} of mutations) {
-    rows[table]?.forEach(row => entries.push({row, sequence}));
+    for (const table of Object.keys(rows)) {
+      const entries = entriesByTable.get(table) ?? [];
+      for (const row of rows[table]) {
+        entries.push({row, sequence});
+      }
+      if (entries.length > 0) {
+        entriesByTable.set(table, entries);
+      }
+    }
   }
-  return entries;
+  return entriesByTable;
 }
 
 function insertLedgerRows(transaction, table, entries) {
@@ -53,24 +62,17 @@ function insertLedgerRows(transaction, table, entries) {
   });
 }
 
-/** Returns the Set of tables that `mutations` have rows in. */
+/** Returns the tables that `mutations` have rows in. */
 async function writeRows(transaction, mutations, writeRecords) {
-  const tables = new Set(
-    mutations.flatMap(({rows}) =>
-      Object.keys(rows).filter(table => rows[table].length > 0),
-    ),
-  );
-  for (const table of RECORD_TABLES.filter(name => tables.has(name))) {
-    await writeRecords(transaction, table, collectEntries(mutations, table));
+  const entriesByTable = groupEntriesByTable(mutations);
+  const hasRows = table => entriesByTable.has(table);
+  for (const table of RECORD_TABLES.filter(hasRows)) {
+    await writeRecords(transaction, table, entriesByTable.get(table));
   }
-  for (const table of LEDGER_TABLES.filter(name => tables.has(name))) {
-    await insertLedgerRows(
-      transaction,
-      table,
-      collectEntries(mutations, table),
-    );
+  for (const table of LEDGER_TABLES.filter(hasRows)) {
+    await insertLedgerRows(transaction, table, entriesByTable.get(table));
   }
-  return tables;
+  return [...entriesByTable.keys()];
 }
 
 function queueMutations(transaction, mutations, firstSequence) {
@@ -84,20 +86,11 @@ function queueMutations(transaction, mutations, firstSequence) {
   });
 }
 
-/**
- * The only writer of new mutations. Stores validated `mutations`, ignoring ids
- * that it knows, and returns the new ones with `sequence` and `syncedAt`.
- * `origin` is 'local' or 'remote', and `isBulkLoad` is for refreshCaches.
- * The caller owns the transaction.
- */
-export async function applyMutations(
-  transaction,
-  mutations,
-  {origin, now, isBulkLoad},
-) {
+/** Returns the new `mutations` with `sequence` and `syncedAt`, and the `tables` that they wrote. */
+async function storeMutations(transaction, mutations, {origin, now}) {
   const unknownMutations = await filterUnknownMutations(transaction, mutations);
   if (unknownMutations.length === 0) {
-    return [];
+    return {mutations: [], tables: []};
   }
   const logState = await transaction.queryOne(
     `SELECT mode,
@@ -129,14 +122,42 @@ export async function applyMutations(
     numberedMutations,
     isClient && origin === 'remote' ? storeHostRecords : mergeRecords,
   );
-  await refreshCaches(transaction, {tables, firstSequence, isBulkLoad});
-
-  if (origin === 'remote') {
-    await addReviewCandidates(transaction, {tables, firstSequence});
-  }
   if (shouldQueue) {
     await queueMutations(transaction, unknownMutations, firstSequence);
   }
-  transaction.markChanged(origin);
-  return numberedMutations;
+  return {mutations: numberedMutations, tables};
+}
+
+/**
+ * The only writer of new mutations. Runs `task(write)`, then updates the derived values
+ * once for all that it wrote. `write(mutations)` stores validated mutations, ignoring ids
+ * that it knows, and returns the new ones with `sequence` and `syncedAt`. `origin` is
+ * 'local' or 'remote', and `isBulkLoad` is for refreshCaches. The caller owns the transaction.
+ */
+export async function withMutationWriter(
+  transaction,
+  {origin, now, isBulkLoad},
+  task,
+) {
+  const tables = new Set();
+  let firstSequence;
+  const result = await task(async mutations => {
+    const stored = await storeMutations(transaction, mutations, {origin, now});
+    stored.tables.forEach(table => tables.add(table));
+    firstSequence ??= stored.mutations[0]?.sequence;
+    return stored.mutations;
+  });
+  if (firstSequence) {
+    await refreshCaches(transaction, {tables, firstSequence, isBulkLoad});
+    if (origin === 'remote') {
+      await addReviewCandidates(transaction, {tables, firstSequence});
+    }
+    transaction.markChanged(origin);
+  }
+  return result;
+}
+
+/** withMutationWriter for one list of mutations. */
+export function applyMutations(transaction, mutations, options) {
+  return withMutationWriter(transaction, options, write => write(mutations));
 }

@@ -15,17 +15,23 @@ function addStockMovesToLevels(transaction, firstSequence) {
   );
 }
 
-export function refreshSoldQuantities(transaction, firstSequence) {
-  const soldQuantity =
-    '(SELECT SUM(soldQuantity) FROM stockLevels WHERE productId = products.id)';
+const SOLD_QUANTITY =
+  '(SELECT SUM(soldQuantity) FROM stockLevels WHERE productId = products.id)';
+const UPDATE_SOLD_QUANTITIES = `UPDATE products SET soldQuantity = ${SOLD_QUANTITY}
+  WHERE soldQuantity <> ${SOLD_QUANTITY}`;
+
+function refreshSoldQuantities(transaction, firstSequence) {
   return transaction.query(
-    `UPDATE products SET soldQuantity = ${soldQuantity}
-    WHERE id IN (
+    `${UPDATE_SOLD_QUANTITIES} AND id IN (
       SELECT productId FROM stockMoves WHERE mutationSequence >= ?
       UNION ALL SELECT id FROM products WHERE mutationSequence >= ?
-    ) AND soldQuantity <> ${soldQuantity}`,
+    )`,
     [firstSequence, firstSequence],
   );
+}
+
+export function refreshAllSoldQuantities(transaction) {
+  return transaction.query(UPDATE_SOLD_QUANTITIES);
 }
 
 const ORDER_STATE_TABLES = ['orders', 'settlements', 'refunds', 'trashRecords'];
@@ -123,7 +129,7 @@ const CACHES = [
 
 /**
  * Accounts for the rows of `tables` (a Set) written from `firstSequence` on. `isBulkLoad`
- * skips the best-selling order, so the caller ends its load with refreshSoldQuantities.
+ * skips the best-selling order, so the caller ends its load with refreshAllSoldQuantities.
  */
 export async function refreshCaches(
   transaction,

@@ -1,5 +1,5 @@
 import {indexById, RECORD_TABLES} from '@tillwell/core';
-import {collectEntries, findMutationHeaders} from '../applyMutations';
+import {findMutationHeaders, groupEntriesByTable} from '../applyMutations';
 import {refreshCaches} from '../caches';
 import {updateSingleRow} from '../singleRow';
 import {queryByValues} from '../sql';
@@ -65,8 +65,9 @@ export async function storeRecordsOfKnownMutations(transaction, mutations) {
     sequence: headersById.get(id).sequence,
   }));
   let writtenCount = 0;
+  const entriesByTable = groupEntriesByTable(numberedMutations);
   for (const table of tables) {
-    const entries = collectEntries(numberedMutations, table);
+    const entries = entriesByTable.get(table);
     writtenCount += await storeHostRecords(transaction, table, entries);
   }
   if (writtenCount > 0) {

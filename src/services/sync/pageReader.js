@@ -3,6 +3,7 @@ import {yieldToEventLoop} from '../yieldToEventLoop';
 /** Reads a host's pages from `cursor` on, one request ahead of its caller. */
 export function createPageReader({cursor, fetchPage, reportProgress}) {
   let doneCount = 0;
+  let isAtEnd = false;
   let page;
   let pageOrNull;
 
@@ -19,11 +20,14 @@ export function createPageReader({cursor, fetchPage, reportProgress}) {
     /** Like getPage, but a failed request gives null too. */
     peekPage: () => pageOrNull,
 
+    isAtEnd: () => isAtEnd,
+
     restart: () => setPage(fetchPage(0)),
 
     /** Requests the page after the current one, which the caller passes in. */
     async advance({mutations, cursor: nextCursor, remainingCount}) {
-      if (remainingCount === 0) {
+      isAtEnd = remainingCount === 0;
+      if (isAtEnd) {
         return setPage(Promise.resolve(null));
       }
       doneCount += mutations.length;

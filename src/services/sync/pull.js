@@ -1,5 +1,5 @@
-import {applyMutations} from 'database/applyMutations';
-import {refreshSoldQuantities} from 'database/caches';
+import {withMutationWriter} from 'database/applyMutations';
+import {refreshAllSoldQuantities} from 'database/caches';
 import {
   adoptEpoch,
   confirmMutations,
@@ -15,12 +15,8 @@ import {createPageReader} from './pageReader';
 
 const FIRST_SYNC_PAGES_PER_TRANSACTION = 20;
 
-async function storeMutations(transaction, mutations, {now, isBulkLoad}) {
-  const storedMutations = await applyMutations(transaction, mutations, {
-    origin: 'remote',
-    now,
-    isBulkLoad,
-  });
+async function storeMutations(transaction, mutations, {write, now}) {
+  const storedMutations = await write(mutations);
   const storedIds = new Set(storedMutations.map(mutation => mutation.id));
   const knownMutations = mutations.filter(({id}) => !storedIds.has(id));
   await confirmMutations(
@@ -33,7 +29,7 @@ async function storeMutations(transaction, mutations, {now, isBulkLoad}) {
 
 /** With several locations, the first sync's screen asks which one this register is at. */
 async function completeFirstPull(transaction) {
-  await refreshSoldQuantities(transaction, 0);
+  await refreshAllSoldQuantities(transaction);
   await updateClientState(transaction, {isFirstPullComplete: true});
   const locations = await listRecords(transaction, 'locations');
   if (locations.length === 1) {
@@ -42,15 +38,28 @@ async function completeFirstPull(transaction) {
   transaction.markChanged('device');
 }
 
-async function storePage(transaction, {page, state, now}) {
+async function storePage(transaction, page, options) {
   const {mutations, cursor, canSendMail, lastRegisterNumber} = page;
-  await storeMutations(transaction, mutations, {
-    now,
-    isBulkLoad: !state.isFirstPullComplete,
-  });
+  await storeMutations(transaction, mutations, options);
   await updateClientState(transaction, {cursor, canSendMail});
   await updateHost(transaction, {lastRegisterNumber});
-  if (page.remainingCount === 0 && !state.isFirstPullComplete) {
+}
+
+/** Stores up to `maxCount` pages, each while the next is fetched. A failed request ends it early. */
+async function storePages(transaction, {pages, state, maxCount, now}) {
+  const isFirstPull = !state.isFirstPullComplete;
+  const options = {origin: 'remote', now, isBulkLoad: isFirstPull};
+  await withMutationWriter(transaction, options, async write => {
+    for (let count = 0; count < maxCount; count++) {
+      const page = await pages.peekPage();
+      if (page?.epoch !== state.epoch) {
+        return;
+      }
+      await pages.advance(page);
+      await storePage(transaction, page, {write, now});
+    }
+  });
+  if (isFirstPull && pages.isAtEnd()) {
     await completeFirstPull(transaction);
   }
 }
@@ -76,18 +85,6 @@ export function createPull({database, platform}, {createDeviceCaller}) {
   const {clock} = platform;
   const batchSize = createBatchSize(clock);
 
-  /** Stores up to `maxCount` pages, each while the next is fetched. A failed request ends it early. */
-  async function storePages(transaction, {pages, state, maxCount}) {
-    for (let count = 0; count < maxCount; count++) {
-      const page = await pages.peekPage();
-      if (page?.epoch !== state.epoch) {
-        return;
-      }
-      await pages.advance(page);
-      await storePage(transaction, {page, state, now: clock.getTime()});
-    }
-  }
-
   async function storeAllPages(pages) {
     const maxCount = await getPagesPerTransaction(database);
     for (let page; (page = await pages.getPage()); ) {
@@ -102,7 +99,12 @@ export function createPull({database, platform}, {createDeviceCaller}) {
         (await hasNews(database, page, state))
       ) {
         await database.write(transaction =>
-          storePages(transaction, {pages, state, maxCount}),
+          storePages(transaction, {
+            pages,
+            state,
+            maxCount,
+            now: clock.getTime(),
+          }),
         );
       } else {
         return;
