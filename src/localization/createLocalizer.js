@@ -32,8 +32,7 @@ const DATE_FORMATS = {
   },
 };
 
-/** Text and formats for one language and currency. */
-export function createLocalizer({language, currency = 'USD'}) {
+function buildLocalizer(language, currency) {
   const locale =
     LOCALES_BY_CURRENCY[language][currency] ?? DEFAULT_LOCALES[language];
   const exponent = getCurrencyExponent(currency);
@@ -95,4 +94,13 @@ export function createLocalizer({language, currency = 'USD'}) {
     formatError: ({code, details = {}}, fallbackCode = 'unexpected') =>
       t(`errors.${STRINGS.en.errors[code] ? code : fallbackCode}`, details),
   };
+}
+
+const localizersByKey = {};
+
+/** Text and formats for one language and currency. Each is built once, as Intl formats are slow to construct. */
+export function createLocalizer({language, currency = 'USD'}) {
+  const key = `${language} ${currency}`;
+  localizersByKey[key] ??= buildLocalizer(language, currency);
+  return localizersByKey[key];
 }

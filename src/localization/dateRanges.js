@@ -1,27 +1,24 @@
 import {addDays} from '@tillwell/core';
-import moment from 'moment';
 
-const DATE_FORMAT = 'YYYY-MM-DD';
+const getMonthStart = date => `${date.slice(0, 7)}-01`;
 
 /** Weeks start on Monday, so a weekly report is the same on every device. */
-function getCalendarRange(date, unit, endDate) {
-  const start = moment.utc(date).startOf(unit);
-  return {
-    startDate: start.format(DATE_FORMAT),
-    endDate: endDate ?? start.endOf(unit).format(DATE_FORMAT),
-  };
+function getWeekStart(date) {
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
+  return addDays(date, -daysSinceMonday);
 }
 
 /** Returns the ranges (`startDate`, `endDate`, both inclusive) of the presets, by name. */
 export function getPresetRanges(today) {
-  const thisMonth = getCalendarRange(today, 'month', today);
+  const yesterday = addDays(today, -1);
+  const lastMonthEnd = addDays(getMonthStart(today), -1);
   return {
-    today: getCalendarRange(today, 'day'),
-    yesterday: getCalendarRange(addDays(today, -1), 'day'),
-    thisWeek: getCalendarRange(today, 'isoWeek', today),
-    thisMonth,
-    lastMonth: getCalendarRange(addDays(thisMonth.startDate, -1), 'month'),
-    thisYear: getCalendarRange(today, 'year', today),
+    today: {startDate: today, endDate: today},
+    yesterday: {startDate: yesterday, endDate: yesterday},
+    thisWeek: {startDate: getWeekStart(today), endDate: today},
+    thisMonth: {startDate: getMonthStart(today), endDate: today},
+    lastMonth: {startDate: getMonthStart(lastMonthEnd), endDate: lastMonthEnd},
+    thisYear: {startDate: `${today.slice(0, 4)}-01-01`, endDate: today},
   };
 }
 

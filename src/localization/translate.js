@@ -2,6 +2,8 @@ import {LANGUAGES} from '@tillwell/core';
 import LocalizedStrings from 'localized-strings';
 import {FEATURE_STRINGS} from './strings';
 
+const PLACEHOLDER_PATTERN = /\{(\w+)\}/g;
+
 function collectStrings(language) {
   const strings = {errors: {}};
   for (const [feature, translations] of Object.entries(FEATURE_STRINGS)) {
@@ -28,5 +30,8 @@ export function translate(language, key, values) {
     typeof entry === 'string'
       ? entry
       : entry[values.count === 1 ? 'one' : 'other'];
-  return values ? localizedStrings.formatString(template, values) : template;
+  // The library's formatString throws and catches an error in every call, which is slow.
+  return values
+    ? template.replace(PLACEHOLDER_PATTERN, (_, name) => values[name] ?? '')
+    : template;
 }
