@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {createStyles, RADIUS} from 'theme';
 import {Column, Row} from './Stack';
@@ -26,7 +27,7 @@ export function Divider() {
 }
 
 /** A label on the left and its right-aligned value. */
-export function ValueRow({label, value, color, isStrong, testID}) {
+function LabelledValue({label, value, color, isStrong, testID}) {
   const styles = useStyles();
   return (
     <Row gap={16} justify="space-between" align="baseline">
@@ -47,6 +48,8 @@ export function ValueRow({label, value, color, isStrong, testID}) {
     </Row>
   );
 }
+
+export const ValueRow = memo(LabelledValue);
 
 const useStyles = createStyles(({colors}) => ({
   card: {

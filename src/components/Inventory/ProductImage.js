@@ -60,17 +60,19 @@ function ImageContent({product, shade, size}) {
 
 /**
  * The product's photo (`photoUri` before it is saved), icon or initials on the
- * tint of `color`, a category colour name. Without `size` it fills its parent.
+ * tint of `color`, a category colour name. Without `size`, `style` gives its shape.
  */
-export function ProductImage({product, color, size}) {
-  const {tint, shade} = SWATCHES[color] ?? SWATCHES.gray;
+export function ProductImage({product, color, size, style}) {
+  const {shade} = SWATCHES[color] ?? SWATCHES.gray;
   return (
     <View
       aria-hidden
       style={[
         styles.frame,
-        size ? [styles.rounded, {width: size, height: size}] : styles.filling,
-        {backgroundColor: tint},
+        tintStyles[color] ?? tintStyles.gray,
+        // Clipping to round corners is slow to draw, and only a photo needs it.
+        (product.photoUri || product.photoId) && styles.clipped,
+        size ? [styles.rounded, {width: size, height: size}] : style,
       ]}>
       <ImageContent product={product} shade={shade} size={size} />
     </View>
@@ -78,7 +80,16 @@ export function ProductImage({product, color, size}) {
 }
 
 const styles = StyleSheet.create({
-  frame: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  frame: {alignItems: 'center', justifyContent: 'center'},
+  clipped: {overflow: 'hidden'},
   rounded: {borderRadius: RADIUS.medium},
-  filling: {flex: 1, alignSelf: 'stretch'},
 });
+
+const tintStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(SWATCHES).map(([name, {tint}]) => [
+      name,
+      {backgroundColor: tint},
+    ]),
+  ),
+);

@@ -42,9 +42,7 @@ function Tile({product, color, onAdd}) {
       testID="product-tile"
       onPress={() => onAdd(product)}
       style={styles.tile}>
-      <View style={styles.image}>
-        <ProductImage product={product} color={color} />
-      </View>
+      <ProductImage product={product} color={color} style={styles.image} />
       <Column gap={6} style={styles.details}>
         <Text variant="label" numberOfLines={2}>
           {product.name}
@@ -74,9 +72,12 @@ const useStyles = createStyles(({colors}) => ({
     marginBottom: TILE_GAP,
     borderRadius: RADIUS.medium,
     backgroundColor: colors.card,
-    overflow: 'hidden',
   },
-  image: {height: 92},
+  image: {
+    height: 92,
+    borderTopLeftRadius: RADIUS.medium,
+    borderTopRightRadius: RADIUS.medium,
+  },
   details: {
     flexGrow: 1,
     justifyContent: 'space-between',
