@@ -13,14 +13,14 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch} from 'react-redux';
 import {locked} from 'store/session/slice';
 import {useLayout, useTheme} from 'theme';
-import {BottomBar, Rail} from './Rail';
+import {ActiveSectionContext, BottomBar, Rail} from './Rail';
 import {ROUTE_DEFINITIONS, ROUTES, SECTION_ICONS} from './routes';
 import {SCREENS} from './screens';
 
 const Stack = createNativeStackNavigator();
 const NO_DOCUMENT_TITLE = {enabled: false};
 
-function MainFrame({user, activeSection, onSelect}) {
+function MainFrame({user, onSelect}) {
   const dispatch = useDispatch();
   const {isPhone} = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -30,7 +30,6 @@ function MainFrame({user, activeSection, onSelect}) {
     hasPermission(user.role, ROUTE_DEFINITIONS[name].permission);
   const barProps = {
     user,
-    activeSection,
     onSelect,
     sections: Object.keys(SECTION_ICONS).filter(canOpen),
     onLock: async () => (await confirmLeavingForms()) && dispatch(locked()),
@@ -62,10 +61,27 @@ function MainFrame({user, activeSection, onSelect}) {
   );
 }
 
+function SectionContainer({navigationRef, children}) {
+  const [activeSection, setActiveSection] = useState(ROUTES.Register);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      documentTitle={NO_DOCUMENT_TITLE}
+      onStateChange={({routes}) =>
+        setActiveSection(
+          ROUTE_DEFINITIONS[(routes[1] ?? routes[0]).name].section,
+        )
+      }>
+      <ActiveSectionContext value={activeSection}>
+        {children}
+      </ActiveSectionContext>
+    </NavigationContainer>
+  );
+}
+
 /** The signed-in app. Only the routes that the user's role may open exist. */
 export function MainNavigator({user}) {
   const navigationRef = useNavigationContainerRef();
-  const [activeSection, setActiveSection] = useState(ROUTES.Register);
 
   // The Register stays at the bottom of the stack: it reopens at once, and Back leads to it.
   function openSection(section) {
@@ -79,22 +95,11 @@ export function MainNavigator({user}) {
   }
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      documentTitle={NO_DOCUMENT_TITLE}
-      onStateChange={({routes}) =>
-        setActiveSection(
-          ROUTE_DEFINITIONS[(routes[1] ?? routes[0]).name].section,
-        )
-      }>
+    <SectionContainer navigationRef={navigationRef}>
       <DialogHost>
-        <MainFrame
-          user={user}
-          activeSection={activeSection}
-          onSelect={openSection}
-        />
+        <MainFrame user={user} onSelect={openSection} />
       </DialogHost>
-    </NavigationContainer>
+    </SectionContainer>
   );
 }
 

@@ -8,12 +8,16 @@ import {Touchable} from 'common/Touchable';
 import {useLocalization} from 'localization';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
+import {createContext, memo, useContext} from 'react';
 import {ScrollView, View} from 'react-native';
 import {createStyles, RADIUS} from 'theme';
 import {SECTION_ICONS} from './routes';
 
 const BOTTOM_BAR_SECTION_COUNT = 3;
 const LOCK_OPTION = 'lock';
+
+/** A context, so that a change of section renders two items and not the navigator. */
+export const ActiveSectionContext = createContext(null);
 
 function NavigationItem({label, icon, isActive, style, onPress}) {
   const styles = useStyles();
@@ -36,15 +40,30 @@ function NavigationItem({label, icon, isActive, style, onPress}) {
   );
 }
 
-function SectionItems({sections, activeSection, onSelect, style}) {
+const SectionItem = memo(function SectionTab({
+  section,
+  onSelect,
+  ...itemProps
+}) {
   const {t} = useLocalization();
-  return sections.map(section => (
+  return (
     <NavigationItem
-      key={section}
       label={t(`navigation.${section}`)}
       icon={SECTION_ICONS[section]}
-      isActive={section === activeSection}
       onPress={() => onSelect(section)}
+      {...itemProps}
+    />
+  );
+});
+
+function SectionItems({sections, onSelect, style}) {
+  const activeSection = useContext(ActiveSectionContext);
+  return sections.map(section => (
+    <SectionItem
+      key={section}
+      section={section}
+      isActive={section === activeSection}
+      onSelect={onSelect}
       style={style}
     />
   ));
@@ -74,7 +93,8 @@ export function Rail({user, onLock, ...sectionProps}) {
 }
 
 /** The rail on a phone: the first sections, and the rest under More. */
-export function BottomBar({user, sections, activeSection, onSelect, onLock}) {
+export function BottomBar({user, sections, onSelect, onLock}) {
+  const activeSection = useContext(ActiveSectionContext);
   const {t} = useLocalization();
   const {openDialog} = useDialogs();
   const styles = useStyles();
@@ -109,7 +129,6 @@ export function BottomBar({user, sections, activeSection, onSelect, onLock}) {
     <View role="tablist" style={styles.bottomBar}>
       <SectionItems
         sections={sections.slice(0, BOTTOM_BAR_SECTION_COUNT)}
-        activeSection={activeSection}
         onSelect={onSelect}
         style={styles.bottomItem}
       />
