@@ -3,16 +3,15 @@ import {useDialogs} from 'common/dialogs/context';
 import {Icon} from 'common/Icon';
 import {Row} from 'common/Stack';
 import {Stepper} from 'common/Stepper';
+import {SwipeToRemove} from 'common/SwipeToRemove';
 import {Text} from 'common/Text';
 import {showToast} from 'common/toasts';
 import {Touchable} from 'common/Touchable';
 import {formatDiscountValue} from 'components/Promotions/formatDiscountValue';
 import {useLocalization} from 'localization';
-import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {memo, useRef} from 'react';
+import {memo} from 'react';
 import {View} from 'react-native';
-import {Swipeable} from 'react-native-gesture-handler';
 import {useSelector, useStore} from 'react-redux';
 import {
   lineChanged,
@@ -24,8 +23,6 @@ import {
 } from 'store/cart/slice';
 import {createStyles} from 'theme';
 import {LineDialog} from './LineDialog';
-
-const REMOVE_ACTION_WIDTH = 96;
 
 function useLineActions(lineId) {
   const {t} = useLocalization();
@@ -129,34 +126,12 @@ function LineContent({lineId, changeQuantity, editLine}) {
   );
 }
 
-function RemoveAction() {
-  return (
-    <View style={useStyles().removeAction}>
-      <Icon icon={Trash} color="textInverse" />
-    </View>
-  );
-}
-
-const renderRemoveAction = () => <RemoveAction />;
-
 function SwipeableLine({lineId}) {
   const {removeLine, ...actions} = useLineActions(lineId);
-  const swipeableRef = useRef(null);
-
-  function removeSwipedLine() {
-    // The list recycles this component for another line.
-    swipeableRef.current.reset();
-    removeLine();
-  }
-
   return (
-    <Swipeable
-      ref={swipeableRef}
-      useNativeAnimations={false}
-      renderRightActions={renderRemoveAction}
-      onSwipeableOpen={removeSwipedLine}>
+    <SwipeToRemove onRemove={removeLine}>
       <LineContent lineId={lineId} {...actions} />
-    </Swipeable>
+    </SwipeToRemove>
   );
 }
 
@@ -172,10 +147,4 @@ const useStyles = createStyles(({colors}) => ({
   description: {flex: 1, minHeight: 44, justifyContent: 'center'},
   amount: {minWidth: 60},
   shrinking: {flexShrink: 1},
-  removeAction: {
-    width: REMOVE_ACTION_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.danger,
-  },
 }));
