@@ -1,7 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import {Divider} from 'common/Card';
 import {Column, Row} from 'common/Stack';
 import {Text} from 'common/Text';
+import {VirtualList} from 'common/VirtualList';
 import {useLocalization} from 'localization';
 import {StyleSheet} from 'react-native';
 import {formatRowError} from 'services/importing/formatRowError';
@@ -59,7 +59,7 @@ function ErrorRow({error}) {
 
 function LineList(props) {
   return (
-    <FlashList
+    <VirtualList
       tabIndex={0}
       keyExtractor={item => String(item.lineNumber)}
       ItemSeparatorComponent={Divider}

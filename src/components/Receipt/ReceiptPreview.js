@@ -1,11 +1,14 @@
-import {FlashList} from '@shopify/flash-list';
+import {splitIntoChunks} from '@tillwell/core';
 import {Barcode} from 'common/Barcode';
-import {DRAW_DISTANCE, FIRST_DRAW} from 'common/QueryList';
 import {Column, Row} from 'common/Stack';
 import {Text} from 'common/Text';
+import {VirtualList} from 'common/VirtualList';
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import {createStyles, useLayout} from 'theme';
 
+/** Blocks per list item. The list measures each item, and first assumes that it is about this high. */
+const GROUP_SIZE = 10;
 const PAPER_WIDTH = 380;
 const PAPER_PADDING = {paddingHorizontal: 24, paddingVertical: 28};
 
@@ -66,10 +69,14 @@ const BLOCK_COMPONENTS = {
   barcode: BarcodeBlock,
 };
 
-function ReceiptBlock({block}) {
-  const Block = BLOCK_COMPONENTS[block.type];
-  return <Block block={block} />;
+function renderBlocks(blocks) {
+  return blocks.map((block, index) => {
+    const Block = BLOCK_COMPONENTS[block.type];
+    return <Block key={index} block={block} />;
+  });
 }
+
+const renderGroup = ({item}) => renderBlocks(item);
 
 /** Draws a receipt's `blocks` on paper. `ref` is the view to capture as an image. */
 export function ReceiptPreview({blocks, ref}) {
@@ -80,9 +87,7 @@ export function ReceiptPreview({blocks, ref}) {
       collapsable={false}
       testID="receipt"
       style={[styles.paper, styles.content]}>
-      {blocks.map((block, index) => (
-        <ReceiptBlock key={index} block={block} />
-      ))}
+      {renderBlocks(blocks)}
     </View>
   );
 }
@@ -90,17 +95,15 @@ export function ReceiptPreview({blocks, ref}) {
 /** Scrolls by itself and draws only the visible `blocks`, so it cannot be captured. */
 export function LongReceiptPreview({blocks}) {
   const {gutter} = useLayout();
+  const groups = useMemo(() => splitIntoChunks(blocks, GROUP_SIZE), [blocks]);
   const styles = useStyles();
   return (
     <Column isFlexible style={{paddingHorizontal: gutter}}>
       <View testID="receipt" style={[styles.paper, styles.longPaper]}>
-        <FlashList
-          data={blocks}
-          drawDistance={DRAW_DISTANCE}
-          overrideProps={FIRST_DRAW}
+        <VirtualList
+          data={groups}
           tabIndex={0}
-          getItemType={block => block.type}
-          renderItem={({item}) => <ReceiptBlock block={item} />}
+          renderItem={renderGroup}
           contentContainerStyle={styles.longContent}
         />
       </View>

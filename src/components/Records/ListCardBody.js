@@ -1,27 +1,23 @@
-import {FlashList} from '@shopify/flash-list';
 import {Column} from 'common/Stack';
 import {QueryState} from 'common/States';
 import {Text} from 'common/Text';
+import {VirtualList} from 'common/VirtualList';
 import {View} from 'react-native';
 import {createStyles, RADIUS, useLayout} from 'theme';
 
 const getItemId = item => item.id;
-// A new row is added at the top, where it must come into view.
-const UNANCHORED_SCROLLING = {disabled: true};
 
 /** Like ScreenBody, with a last card that holds the virtualized rows of a paged `query`. */
 export function ListCardBody({title, query, emptyText, renderRow, children}) {
   const {gutter} = useLayout();
   const styles = useStyles();
   return (
-    <FlashList
+    <VirtualList
       data={query.data}
       keyExtractor={getItemId}
       renderItem={({item}) => <View style={styles.row}>{renderRow(item)}</View>}
-      keyboardShouldPersistTaps="handled"
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={UNANCHORED_SCROLLING}
       contentContainerStyle={{paddingHorizontal: gutter, paddingBottom: gutter}}
       ListHeaderComponent={
         <Column gap={16}>

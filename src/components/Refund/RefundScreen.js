@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {shortTextField} from '@tillwell/core';
 import {Button} from 'common/Button';
 import {Card} from 'common/Card';
@@ -6,6 +5,7 @@ import {FormField, useSchemaForm, useUnsavedChangesGuard} from 'common/forms';
 import {PanelLayout} from 'common/PanelLayout';
 import {Screen, ScreenHeader} from 'common/Screen';
 import {QueryState} from 'common/States';
+import {VirtualList} from 'common/VirtualList';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
 import {useServices} from 'hooks/useServices';
 import {useLocalization} from 'localization';
@@ -90,10 +90,9 @@ function RefundForm({order, isExchange, navigation}) {
           onPress={draft.selectAll}
         />
       </ScreenHeader>
-      <FlashList
+      <VirtualList
         data={draft.lines}
         keyExtractor={line => line.id}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           paddingHorizontal: gutter,
           paddingBottom: gutter,

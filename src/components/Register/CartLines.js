@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import {Icon} from 'common/Icon';
-import {FIRST_DRAW} from 'common/QueryList';
 import {Column} from 'common/Stack';
 import {Text} from 'common/Text';
+import {VirtualList} from 'common/VirtualList';
 import {useLocalization} from 'localization';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import {memo, useEffect, useRef} from 'react';
@@ -12,7 +11,6 @@ import {selectLines} from 'store/cart/slice';
 import {CartLine} from './CartLine';
 import {useNewAddition} from './useNewAddition';
 
-const UNANCHORED_SCROLLING = {disabled: true};
 // The list measures every drawn line at each addition. This still draws an appended line before it scrolls in.
 const DRAW_DISTANCE = 150;
 
@@ -50,15 +48,12 @@ function LineList() {
   }
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={lineIds}
         drawDistance={DRAW_DISTANCE}
-        overrideProps={FIRST_DRAW}
         keyExtractor={String}
         renderItem={renderLine}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={UNANCHORED_SCROLLING}
         contentContainerStyle={styles.content}
       />
       <AutoScroll listRef={listRef} lastLineId={lineIds[lineIds.length - 1]} />

@@ -1,8 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {Card} from 'common/Card';
 import {Screen, ScreenHeader} from 'common/Screen';
 import {Column} from 'common/Stack';
 import {EmptyState, QueryState} from 'common/States';
+import {VirtualList} from 'common/VirtualList';
 import {ConnectionCard} from 'components/Sync/ConnectionCard';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
 import {useShop} from 'hooks/useShop';
@@ -56,7 +56,7 @@ export function ReviewScreen({navigation}) {
       <Column isFlexible>
         <QueryState query={query}>
           {items => (
-            <FlashList
+            <VirtualList
               data={items}
               keyExtractor={getReviewKey}
               renderItem={renderItem}
