@@ -4,6 +4,7 @@ import {Row} from 'common/Stack';
 import {useRecords} from 'hooks/useRecords';
 import {useServiceQuery} from 'hooks/useService';
 import {useLocalization} from 'localization';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 const LISTED_STATUSES = ['invoice', 'paid', 'partially_refunded', 'refunded'];
@@ -15,27 +16,41 @@ export const NO_FILTERS = {
   userId: null,
 };
 
+function SelectFilter({name, options, filters, onChange}) {
+  const {t} = useLocalization();
+  return (
+    <SelectField
+      isLabelHidden
+      label={t(`orders.filterLabels.${name}`)}
+      options={[
+        {value: null, label: t(`orders.emptyFilters.${name}`)},
+        ...options,
+      ]}
+      value={filters[name]}
+      onChange={value => onChange({...filters, [name]: value})}
+      style={styles.filter}
+    />
+  );
+}
+
 /** Former staff and closed locations have orders too. */
-function useRecordOptions(table) {
+function RecordFilter({table, ...filterProps}) {
   const archivedRecords =
     useServiceQuery('records', 'listRecords', {table, isArchived: true}).data ??
     [];
-  return [...useRecords(table), ...archivedRecords].map(({id, name}) => ({
-    value: id,
-    label: name,
-  }));
+  const options = [...useRecords(table), ...archivedRecords].map(
+    ({id, name}) => ({value: id, label: name}),
+  );
+  return <SelectFilter options={options} {...filterProps} />;
 }
 
-export function OrderFilters({filters, onChange}) {
+function FilterRow(props) {
   const {t} = useLocalization();
-  const optionsByFilter = {
-    status: LISTED_STATUSES.map(status => ({
-      value: status,
-      label: t(`common.statuses.${status}`),
-    })),
-    locationId: useRecordOptions('locations'),
-    userId: useRecordOptions('users'),
-  };
+  const {filters, onChange} = props;
+  const statusOptions = LISTED_STATUSES.map(status => ({
+    value: status,
+    label: t(`common.statuses.${status}`),
+  }));
 
   return (
     <Row isWrapping>
@@ -46,22 +61,13 @@ export function OrderFilters({filters, onChange}) {
           onChange={dateRange => onChange({...filters, dateRange})}
         />
       </View>
-      {Object.entries(optionsByFilter).map(([name, options]) => (
-        <SelectField
-          key={name}
-          isLabelHidden
-          label={t(`orders.filterLabels.${name}`)}
-          options={[
-            {value: null, label: t(`orders.emptyFilters.${name}`)},
-            ...options,
-          ]}
-          value={filters[name]}
-          onChange={value => onChange({...filters, [name]: value})}
-          style={styles.filter}
-        />
-      ))}
+      <SelectFilter name="status" options={statusOptions} {...props} />
+      <RecordFilter name="locationId" table="locations" {...props} />
+      <RecordFilter name="userId" table="users" {...props} />
     </Row>
   );
 }
+
+export const OrderFilters = memo(FilterRow);
 
 const styles = StyleSheet.create({filter: {flexBasis: '40%', flexGrow: 1}});

@@ -43,8 +43,9 @@ export function ShiftsScreen() {
   const {isWide} = useLayout();
   const {openDialog} = useDialogs();
   const {selectedId, select, onBack} = useSelection();
-  const query = usePagedServiceQuery('shifts', 'listShifts');
+  // Asked first, it arrives first, so the list is drawn once with its selection.
   const {data: openShiftId} = useServiceQuery('shifts', 'getOpenShiftId');
+  const query = usePagedServiceQuery('shifts', 'listShifts');
   const shownId =
     selectedId ?? (isWide ? openShiftId ?? query.data?.[0]?.id : null);
 
