@@ -57,13 +57,13 @@ export function HeaderCell({column, sort, onSort}) {
 
 export function BodyCell({column, text, isTotal}) {
   return (
-    <View role="cell" style={styles.body}>
-      <Text
-        weight={isTotal || column.isStrong ? 'SemiBold' : 'Regular'}
-        align={getAlignment(column)}>
-        {text}
-      </Text>
-    </View>
+    <Text
+      role="cell"
+      style={styles.body}
+      weight={isTotal || column.isStrong ? 'SemiBold' : 'Regular'}
+      align={getAlignment(column)}>
+      {text}
+    </Text>
   );
 }
 
@@ -79,8 +79,6 @@ const styles = StyleSheet.create({
   reversed: {flexDirection: 'row-reverse'},
   title: {flexShrink: 1},
   body: {
-    minHeight: 47,
-    justifyContent: 'center',
     paddingHorizontal: CELL_PADDING,
     paddingVertical: 4,
   },

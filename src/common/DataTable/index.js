@@ -1,5 +1,4 @@
 import {useLocalization} from 'localization';
-import {useState} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Row as CellRow, Table} from 'react-native-table-component';
 import {formatCell, getTotalsRow} from 'services/documents/cells';
@@ -14,6 +13,7 @@ import {measureColumn} from './measureColumn';
 import {Pager} from './Pager';
 
 export const TABLE_PAGE_SIZE = 25;
+export const MIN_ROW_HEIGHT = 48;
 
 const ROW_INSET = 12;
 
@@ -59,21 +59,23 @@ function TableRow({columns, renderCell, style}) {
 /**
  * One page of a table document's section. `rows` are already in the order of
  * `sort` (`key`, `isDescending`), and may be only the first of `rowCount`.
+ * `drawnRowCount` leaves out the end of the page, and keeps the widths of the whole.
  */
 export function DataTable({
   label,
+  width,
   columns,
   rows,
   rowCount = rows.length,
   totals,
   sort,
   pageIndex = 0,
+  drawnRowCount = Infinity,
   onSort,
   onPageChange,
 }) {
   const localizer = useLocalization();
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
   // While a further page loads, or after rows are gone, the last page at hand is shown.
   const shownPageIndex = Math.min(
     pageIndex,
@@ -92,40 +94,36 @@ export function DataTable({
   );
 
   return (
-    <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      {width > 0 && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          horizontal
-          persistentScrollbar
-          tabIndex={0}>
-          <View role="table" aria-label={label}>
-            <Table>
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        horizontal
+        persistentScrollbar
+        tabIndex={0}>
+        <View role="table" aria-label={label}>
+          <Table>
+            <TableRow
+              columns={shownColumns}
+              renderCell={column => <HeaderCell {...{column, sort, onSort}} />}
+            />
+            {shownRows.slice(0, drawnRowCount).map((row, index) => (
               <TableRow
+                key={row === totalsRow ? 'totals' : row.id}
                 columns={shownColumns}
                 renderCell={column => (
-                  <HeaderCell {...{column, sort, onSort}} />
+                  <BodyCell
+                    column={column}
+                    text={column.texts[index]}
+                    isTotal={row === totalsRow}
+                  />
                 )}
+                style={row === totalsRow ? styles.totalsRow : styles.bodyRow}
               />
-              {shownRows.map((row, index) => (
-                <TableRow
-                  key={row === totalsRow ? 'totals' : row.id}
-                  columns={shownColumns}
-                  renderCell={column => (
-                    <BodyCell
-                      column={column}
-                      text={column.texts[index]}
-                      isTotal={row === totalsRow}
-                    />
-                  )}
-                  style={row === totalsRow ? styles.totalsRow : styles.bodyRow}
-                />
-              ))}
-            </Table>
-          </View>
-        </ScrollView>
-      )}
-      {rowCount > TABLE_PAGE_SIZE && (
+            ))}
+          </Table>
+        </View>
+      </ScrollView>
+      {rowCount > TABLE_PAGE_SIZE && drawnRowCount >= shownRows.length && (
         <Pager
           pageIndex={shownPageIndex}
           pageSize={TABLE_PAGE_SIZE}
@@ -134,12 +132,16 @@ export function DataTable({
           style={styles.pager}
         />
       )}
-    </View>
+    </>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
-  row: {paddingHorizontal: ROW_INSET},
+  row: {
+    minHeight: MIN_ROW_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: ROW_INSET,
+  },
   bodyRow: {borderTopWidth: 1, borderTopColor: colors.divider},
   totalsRow: {borderTopWidth: 2, borderTopColor: colors.border},
   pager: {

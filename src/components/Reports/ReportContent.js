@@ -1,7 +1,8 @@
 import {Card} from 'common/Card';
-import {DataTable} from 'common/DataTable';
+import {DataTable, MIN_ROW_HEIGHT} from 'common/DataTable';
 import {EmptyState} from 'common/States';
 import {Text} from 'common/Text';
+import {useIsSettled} from 'hooks/useIsSettled';
 import {useToday} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import {getPresetRanges} from 'localization/dateRanges';
@@ -9,8 +10,13 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {sortSectionRows} from 'services/reports/sorting';
+import {useLayout} from 'theme';
 import {FigureCards} from './FigureCards';
-import {ReportChart} from './ReportChart';
+import {CHART_HEIGHT, ReportChart} from './ReportChart';
+
+// Lower bounds, in any font size.
+const FIGURES_BOTTOM = 180;
+const CHART_CARD_HEIGHT = CHART_HEIGHT + 60;
 
 function SectionCard({section, label, sort, ...tableProps}) {
   const {t} = useLocalization();
@@ -58,14 +64,36 @@ function EmptyReport({filters, onFiltersChange}) {
   );
 }
 
-export function ReportContent({
-  reportId,
-  report,
-  filters,
-  getTableProps,
-  onFiltersChange,
-}) {
+/** Until the screen has settled, it draws only the rows that can lie inside the window. */
+function Sections({reportId, report, width, getTableProps}) {
   const {t} = useLocalization();
+  const {height} = useLayout();
+  const tablesTop = FIGURES_BOTTOM + (report.chart ? CHART_CARD_HEIGHT : 0);
+  let freeRowCount = useIsSettled()
+    ? Infinity
+    : Math.ceil((height - tablesTop) / MIN_ROW_HEIGHT);
+
+  return report.sections.map(section => {
+    const {key, title, rows, totals} = section;
+    if (freeRowCount <= 0) {
+      return null;
+    }
+    // The column headers take one row, and a title with the card's margin another.
+    const drawnRowCount = Math.max(0, freeRowCount - (title ? 2 : 1));
+    freeRowCount = drawnRowCount - rows.length - (totals ? 1 : 0);
+    return (
+      <SectionCard
+        key={key}
+        {...{section, width, drawnRowCount}}
+        label={title ?? t(`reports.titles.${reportId}`)}
+        {...getTableProps(section)}
+      />
+    );
+  });
+}
+
+export function ReportContent({filters, onFiltersChange, ...sectionProps}) {
+  const {report, width} = sectionProps;
   const {figures, chart, note, sections} = report;
   if (sections.every(section => section.rows.length === 0)) {
     return <EmptyReport filters={filters} onFiltersChange={onFiltersChange} />;
@@ -74,15 +102,8 @@ export function ReportContent({
     <>
       <FigureCards figures={figures} />
       {note ? <Text color="textSecondary">{note}</Text> : null}
-      {chart && <ReportChart chart={chart} />}
-      {sections.map(section => (
-        <SectionCard
-          key={section.key}
-          section={section}
-          label={section.title ?? t(`reports.titles.${reportId}`)}
-          {...getTableProps(section)}
-        />
-      ))}
+      {width > 0 && chart && <ReportChart chart={chart} width={width} />}
+      {width > 0 && <Sections {...sectionProps} />}
     </>
   );
 }

@@ -1,9 +1,10 @@
 import {SelectField} from 'common/forms';
 import {Screen, ScreenBody, ScreenHeader} from 'common/Screen';
-import {Row} from 'common/Stack';
+import {Column, Row} from 'common/Stack';
 import {QueryState} from 'common/States';
 import {DocumentActions} from 'components/Documents/DocumentActions';
 import {useLocalization} from 'localization';
+import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {REPORTS} from 'services/reports/definitions';
 import {useLayout, useTheme} from 'theme';
@@ -12,6 +13,21 @@ import {ReportFilters} from './ReportFilters';
 import {useReport} from './useReport';
 
 const LABELLED_ACTIONS_MIN_WIDTH = 1200;
+
+/** Measures its width while the report loads, so the chart and the tables need no layout pass of their own. */
+function ReportBody({query, ...contentProps}) {
+  const [width, setWidth] = useState(0);
+  return (
+    <Column
+      gap={16}
+      style={styles.body}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <QueryState query={query}>
+        {report => <ReportContent {...{report, width}} {...contentProps} />}
+      </QueryState>
+    </Column>
+  );
+}
 
 export function ReportPane({
   reportId,
@@ -70,14 +86,10 @@ export function ReportPane({
           />
           {isWide && <View style={styles.actions}>{actions}</View>}
         </Row>
-        <QueryState query={query}>
-          {report => (
-            <ReportContent
-              {...{reportId, report, filters, getTableProps}}
-              onFiltersChange={changeFilters}
-            />
-          )}
-        </QueryState>
+        <ReportBody
+          {...{query, reportId, filters, getTableProps}}
+          onFiltersChange={changeFilters}
+        />
       </ScreenBody>
       {query.isPlaceholderData && (
         <View style={styles.progress}>
@@ -94,6 +106,7 @@ export function ReportPane({
 
 const styles = StyleSheet.create({
   wideScreen: {paddingTop: 20},
+  body: {flexGrow: 1},
   fullWidth: {width: '100%'},
   actions: {marginLeft: 'auto'},
   progress: {
