@@ -4,6 +4,7 @@ import {ValueRow} from 'common/Card';
 import {Column, Row} from 'common/Stack';
 import {Text} from 'common/Text';
 import {useDoubleTapGuard} from 'hooks/useDoubleTapGuard';
+import {useExclusiveCallback} from 'hooks/useExclusiveCallback';
 import {useLocalization} from 'localization';
 import {createStyles, RADIUS, useLayout} from 'theme';
 
@@ -43,11 +44,28 @@ function ChangeDue({change}) {
   );
 }
 
-export function PaymentFooter({payment, style}) {
-  const {t, formatMoney} = useLocalization();
-  const {isPhone, isWide} = useLayout();
+function CompleteButton({isDisabled, onComplete}) {
+  const {t} = useLocalization();
+  const {isWide} = useLayout();
   // In a narrow window Complete lies exactly where Pay was.
   const isGuarded = useDoubleTapGuard() && !isWide;
+  const [complete, isCompleting] = useExclusiveCallback(onComplete);
+  return (
+    <Button
+      isLarge
+      variant="primary"
+      testID="complete"
+      title={t('payment.complete')}
+      isDisabled={isDisabled || isGuarded}
+      isLoading={isCompleting}
+      onPress={complete}
+    />
+  );
+}
+
+export function PaymentFooter({payment, style}) {
+  const {t, formatMoney} = useLocalization();
+  const {isPhone} = useLayout();
   const {remaining, rounding, change, isComplete} = payment.settlement;
   return (
     <Column gap={isPhone ? 8 : 12} style={style}>
@@ -66,15 +84,7 @@ export function PaymentFooter({payment, style}) {
         testID="remaining"
       />
       {change > 0 && <ChangeDue change={change} />}
-      <Button
-        isLarge
-        variant="primary"
-        testID="complete"
-        title={t('payment.complete')}
-        isDisabled={!isComplete || isGuarded}
-        isLoading={payment.isCompleting}
-        onPress={payment.complete}
-      />
+      <CompleteButton isDisabled={!isComplete} onComplete={payment.complete} />
     </Column>
   );
 }

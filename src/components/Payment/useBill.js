@@ -2,7 +2,7 @@ import {sumBy} from '@tillwell/core';
 import {useApproval} from 'components/Login/useApproval';
 import {useDiscountApproval} from 'components/Register/useDiscountApproval';
 import {useSaleTotals} from 'components/Register/useSaleTotals';
-import {useServiceMutation} from 'hooks/useService';
+import {useServiceWrite} from 'hooks/useService';
 import {useLocalization} from 'localization';
 import {useSelector, useStore} from 'react-redux';
 import {createCheckoutCart, listTaxRates} from 'store/cart/checkout';
@@ -27,8 +27,8 @@ export function useCartBill() {
   const totals = useSaleTotals();
   const itemCount = useSelector(selectItemCount);
   const exchange = useSelector(state => selectSale(state).exchange);
-  const saleMutation = useServiceMutation('sales', 'completeSale');
-  const exchangeMutation = useServiceMutation('returns', 'exchangeItems');
+  const completeSale = useServiceWrite('sales', 'completeSale');
+  const exchangeItems = useServiceWrite('returns', 'exchangeItems');
 
   async function saveExchange(request) {
     const {orderId, items} = exchange;
@@ -36,19 +36,14 @@ export function useCartBill() {
       'refund',
       t('payment.exchangeReason'),
     );
-    return (
-      actorId &&
-      exchangeMutation.mutateAsync({...request, actorId, orderId, items})
-    );
+    return actorId && exchangeItems({...request, actorId, orderId, items});
   }
 
   async function save(tenders) {
     if (await approveDiscounts()) {
       const cart = createCheckoutCart(selectSale(getState()));
       const request = {cart, tenders, expectedTotal: totals.total};
-      return exchange
-        ? saveExchange(request)
-        : saleMutation.mutateAsync(request);
+      return exchange ? saveExchange(request) : completeSale(request);
     }
   }
 
@@ -64,7 +59,7 @@ export function useCartBill() {
 
 export function useInvoiceBill(invoice) {
   const {id, printedNumber, total, lines} = invoice;
-  const {mutateAsync: payInvoice} = useServiceMutation('sales', 'payInvoice');
+  const payInvoice = useServiceWrite('sales', 'payInvoice');
   return {
     invoiceId: id,
     printedNumber,

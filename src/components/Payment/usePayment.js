@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {openOverRegister} from 'components/Register/openOverRegister';
-import {useExclusiveCallback} from 'hooks/useExclusiveCallback';
+import {useServicePrefetch} from 'hooks/useService';
 import {useShop} from 'hooks/useShop';
 import {ROUTES} from 'navigation/routes';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
 import {createPaymentDraft, settlePaymentDraft} from 'store/cart/paymentDraft';
 import {
@@ -30,6 +30,9 @@ export function usePayment(bill) {
   const {store} = useShop();
   const {dispatch, getState} = useStore();
   const navigation = useNavigation();
+  const {prefetchQuery} = useServicePrefetch();
+  // No state: rendering the whole screen would delay the write.
+  const isSavingRef = useRef(false);
   const [error, setError] = useState(null);
   const [initialBalance] = useState(balance);
   const storedDraft = useSelector(state =>
@@ -43,6 +46,7 @@ export function usePayment(bill) {
 
   function finishPayment(orderId) {
     const hasCash = settlement.tenders.some(({method}) => method === 'cash');
+    prefetchQuery('receipts', 'getReceipt', {orderId});
     dispatch(bill.clearAction);
     dispatch(paymentCompleted({orderId, hasCash}));
     openOverRegister(navigation, ROUTES.Receipt, {orderId, isNewSale: true});
@@ -53,24 +57,25 @@ export function usePayment(bill) {
     dispatch(cartRefreshRequested());
   }
 
-  const [complete, isCompleting] = useExclusiveCallback(async () => {
+  async function complete() {
     setError(null);
+    isSavingRef.current = true;
     const orderId = await bill.save(settlement.tenders).catch(reportFailure);
+    isSavingRef.current = false;
     if (orderId) {
       finishPayment(orderId);
     }
-  });
+  }
 
   return {
     draft,
     settlement,
     error,
-    isCompleting,
     hasBalanceChanged: balance !== initialBalance,
     complete,
     /** Stores `reduceDraft(draft, ...args)`, for a function of store/cart/paymentDraft. */
     updateDraft(reduceDraft, ...args) {
-      if (!isCompleting) {
+      if (!isSavingRef.current) {
         setError(null);
         // A gift card arrives after a lookup, when `draft` may be outdated.
         const latestDraft = resolveDraft(

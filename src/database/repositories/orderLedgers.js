@@ -1,10 +1,14 @@
 import {ORDER_LEDGER_TABLES} from '@tillwell/core';
 import {findRows} from '../rows';
 
-/** Returns every immutable row of one order, by table. `orders` is empty for an unknown id. */
-export async function getOrderLedger(executor, orderId) {
+/** Returns one order's immutable rows in `tables`, by table. `orders` is empty for an unknown id. */
+export async function getOrderLedger(
+  executor,
+  orderId,
+  tables = ORDER_LEDGER_TABLES,
+) {
   const ledger = {orders: await findRows(executor, 'orders', 'id', [orderId])};
-  for (const table of ORDER_LEDGER_TABLES) {
+  for (const table of tables) {
     ledger[table] = await findRows(executor, table, 'orderId', [orderId]);
   }
   ledger.orderLines.sort((left, right) => left.lineIndex - right.lineIndex);

@@ -10,6 +10,15 @@ import {
 } from 'database/repositories/orderLedgers';
 import {findRowById, findRows} from 'database/rows';
 
+const SHOWN_TABLES = [
+  'orderLines',
+  'settlements',
+  'payments',
+  'refunds',
+  'refundLines',
+  'trashRecords',
+];
+
 /** Returns a function that gives the record of `table` for one of `ids`. */
 async function createRecordLookup(executor, table, ids) {
   const recordsById = indexById(
@@ -83,7 +92,7 @@ async function findExchangeSource(executor, orderId) {
  * Every role may read it, so its lines carry no `unitCost`.
  */
 export async function loadOrderDetails(executor, orderId) {
-  const ledger = await getOrderLedger(executor, orderId);
+  const ledger = await getOrderLedger(executor, orderId, SHOWN_TABLES);
   const [order] = ledger.orders;
   if (!order) {
     throw new DomainError('notFound', `Unknown orderId ${orderId}`);

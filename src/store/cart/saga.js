@@ -2,6 +2,7 @@ import {buffers, eventChannel} from 'redux-saga';
 import {
   actionChannel,
   call,
+  delay,
   fork,
   getContext,
   put,
@@ -67,6 +68,8 @@ function* refreshCart({changes, sales}) {
   const requests = yield actionChannel(REFRESH_TRIGGERS, buffers.sliding(1));
   while (true) {
     yield race([take(commits), take(requests)]);
+    // A checkout clears its cart just after its commit, which leaves nothing to read.
+    yield delay(0);
     const sale = yield select(selectSale);
     const references =
       sale !== EMPTY_SALE &&
