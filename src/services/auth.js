@@ -12,9 +12,11 @@ import {
   savePinLockout,
 } from 'database/repositories/pinLockouts';
 import {findRowById} from 'database/rows';
-import {isPinCorrect} from './pins';
+import {createPinChecker} from './pins';
 
 export function createAuthService({database, platform}) {
+  const {prepareCheck, isPinCorrect} = createPinChecker();
+
   /** Returns the lockout that refuses this attempt, or null for a correct PIN. */
   async function recordAttempt(transaction, user, pin) {
     const now = platform.clock.getTime();
@@ -31,6 +33,12 @@ export function createAuthService({database, platform}) {
 
   return {
     listLoginUsers: () => listUsersWithLockouts(database),
+
+    /** Starts the slow part of `verifyPin` for a PIN that is not yet confirmed. It counts as no attempt. */
+    async prepareVerification({userId, pin}) {
+      const user = await findRowById(database, 'users', userId);
+      await prepareCheck(pin, user.pinHash);
+    },
 
     /** Checks a PIN against this device's data and counters. */
     async verifyPin({userId, pin}) {

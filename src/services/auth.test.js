@@ -101,6 +101,42 @@ describe('after five wrong PINs', () => {
   });
 });
 
+describe('after prepareVerification', () => {
+  const prepare = (pin, userId = shop.ownerId) =>
+    shop.services.auth.prepareVerification({userId, pin});
+
+  test('the prepared PIN is accepted if it is correct', async () => {
+    await prepare(TEST_PINS.owner);
+
+    expect(await verifyPin(TEST_PINS.owner)).toMatchObject({id: shop.ownerId});
+  });
+
+  test('a PIN other than the prepared one is checked by itself', async () => {
+    await prepare(TEST_PINS.owner);
+
+    await expect(verifyPin(WRONG_PIN)).rejects.toMatchObject({
+      code: 'wrongPin',
+    });
+  });
+
+  test("one user's prepared PIN does not admit another", async () => {
+    const cashierId = await shop.addUser('cashier');
+    await prepare(TEST_PINS.cashier, cashierId);
+
+    await expect(verifyPin(TEST_PINS.cashier)).rejects.toMatchObject({
+      code: 'wrongPin',
+    });
+  });
+
+  test('a wrong PIN has used no attempt', async () => {
+    await prepare(WRONG_PIN);
+
+    await expect(verifyPin(WRONG_PIN)).rejects.toMatchObject({
+      details: {count: MAX_PIN_FAILURES - 1},
+    });
+  });
+});
+
 test("hashPin agrees with Node's PBKDF2-SHA256, which the server uses", () => {
   const [, iterations, salt, digest] = hashPin('4821', {
     getBytes: randomBytes,

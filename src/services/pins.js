@@ -1,27 +1,44 @@
 import {formatPinHash, parsePinHash, PIN_HASH_ITERATIONS} from '@tillwell/core';
 import {Buffer} from 'buffer';
-import {PBKDF2, SHA256Algo} from 'crypto-es';
+import {startKeyDerivation} from './pbkdf2';
+import {yieldToEventLoop} from './yieldToEventLoop';
 
 const SALT_BYTE_COUNT = 16;
-const DIGEST_WORD_COUNT = 8;
-
-function deriveDigest(pin, {salt, iterations}) {
-  return PBKDF2(pin, salt, {
-    iterations,
-    keySize: DIGEST_WORD_COUNT,
-    hasher: SHA256Algo,
-  }).toString();
-}
+/** A key press waits for at most one slice, which is about one frame on a tablet. */
+const ITERATIONS_PER_SLICE = 100;
 
 export function hashPin(pin, random) {
   const parameters = {
     iterations: PIN_HASH_ITERATIONS,
     salt: Buffer.from(random.getBytes(SALT_BYTE_COUNT)).toString('hex'),
   };
-  return formatPinHash({...parameters, digest: deriveDigest(pin, parameters)});
+  const digest = startKeyDerivation(pin, parameters).finish();
+  return formatPinHash({...parameters, digest});
 }
 
-export function isPinCorrect(pin, pinHash) {
+function startCheck(pin, pinHash) {
   const {digest, ...parameters} = parsePinHash(pinHash);
-  return deriveDigest(pin, parameters) === digest;
+  return {pin, pinHash, digest, ...startKeyDerivation(pin, parameters)};
+}
+
+export function createPinChecker() {
+  let preparedCheck = null;
+  return {
+    /** Hashes `pin` in the background, until the next call of either method. It reveals no result. */
+    async prepareCheck(pin, pinHash) {
+      const check = startCheck(pin, pinHash);
+      preparedCheck = check;
+      do {
+        await yieldToEventLoop();
+      } while (preparedCheck === check && check.advance(ITERATIONS_PER_SLICE));
+    },
+
+    isPinCorrect(pin, pinHash) {
+      const isPrepared =
+        preparedCheck?.pin === pin && preparedCheck.pinHash === pinHash;
+      const check = isPrepared ? preparedCheck : startCheck(pin, pinHash);
+      preparedCheck = null;
+      return check.finish() === check.digest;
+    },
+  };
 }

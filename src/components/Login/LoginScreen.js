@@ -7,12 +7,13 @@ import {useLocalization} from 'localization';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {useDispatch, useSelector} from 'react-redux';
-import {selectLastUserId, signedIn} from 'store/session/slice';
+import {useSelector} from 'react-redux';
+import {selectLastUserId} from 'store/session/slice';
 import {createStyles, useLayout} from 'theme';
 import {PinPad} from './PinPad';
 import {useLoginUsers} from './useLoginUsers';
 import {UserTile} from './UserTile';
+import {useSignIn} from './useSignIn';
 import {Wordmark} from './Wordmark';
 
 const KEYPAD_HEIGHT = 334;
@@ -66,7 +67,7 @@ function UserChoice({users, selectedUser, onSelect}) {
 
 function LoginPanes({users, onLock}) {
   const {t} = useLocalization();
-  const dispatch = useDispatch();
+  const signIn = useSignIn();
   const {isPhone, isWide} = useLayout();
   const styles = useStyles();
   const [selectedId, setSelectedId] = useState(null);
@@ -82,7 +83,7 @@ function LoginPanes({users, onLock}) {
       user={user}
       keypadHeight={isPhone ? PHONE_KEYPAD_HEIGHT : KEYPAD_HEIGHT}
       onLock={onLock}
-      onVerified={userId => dispatch(signedIn(userId))}
+      onVerified={signIn}
     />
   );
 

@@ -5,7 +5,7 @@ import {useExclusiveCallback} from 'hooks/useExclusiveCallback';
 import {useServices} from 'hooks/useServices';
 import {useLocalization} from 'localization';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Animated, View} from 'react-native';
 import {createStyles, RADIUS} from 'theme';
 
@@ -52,12 +52,19 @@ function PinDots({digitCount}) {
 /** Checks the PIN of `user` (from useLoginUsers). Give it the user's id as its key. */
 export function PinPad({user, keypadHeight, onLock, onVerified}) {
   const {t, formatError} = useLocalization();
-  const {sync} = useServices();
+  const {auth, sync} = useServices();
   const styles = useStyles();
   const shake = useShake();
   const [pin, setPin] = useState('');
   const [error, setError] = useState(null);
   const isLocked = user.lockSeconds > 0;
+
+  useEffect(() => {
+    if (pin.length >= MIN_PIN_LENGTH) {
+      // A failure recurs, and is shown, when the PIN is confirmed.
+      auth.prepareVerification({userId: user.id, pin}).catch(() => {});
+    }
+  }, [auth, user.id, pin]);
 
   function refusePin(refusal) {
     setPin('');

@@ -16,6 +16,8 @@ import {useLayout, useTheme} from 'theme';
 import {ProductTile, TILE_GAP} from './ProductTile';
 import {useAddProduct} from './useAddProduct';
 
+export const INITIAL_FILTER = {search: '', categoryId: null, sort: 'name'};
+
 const MIN_TILE_WIDTH = 160;
 const MIN_COLUMN_COUNT = 2;
 

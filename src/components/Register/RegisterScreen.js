@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native';
 import {useLayout} from 'theme';
 import {CartLayout} from './CartLayout';
 import {CategoryTabs} from './CategoryTabs';
-import {ProductGrid} from './ProductGrid';
+import {INITIAL_FILTER, ProductGrid} from './ProductGrid';
 import {RegisterHeader} from './RegisterHeader';
 import {SIDE_PANE_WIDTH} from './SidePane';
 
@@ -15,9 +15,10 @@ const RAIL_WIDTH = 96;
 /** Holds the filter and reads no cart state, so the cart and the grid render independently. */
 function Catalog() {
   const {width, gutter, isPhone, isWide} = useLayout();
-  const [sort, setSort] = useState('name');
+  const [sort, setSort] = useState(INITIAL_FILTER.sort);
   // A search covers all categories, so either filter resets the other.
-  const [{search = '', categoryId = null}, setFilter] = useState({});
+  const [filter, setFilter] = useState({});
+  const {search, categoryId} = {...INITIAL_FILTER, ...filter};
   const paneWidth =
     width - (isPhone ? 0 : RAIL_WIDTH) - (isWide ? SIDE_PANE_WIDTH : 0);
 
