@@ -17,6 +17,7 @@ function showNotice(message) {
 /** Browser tests and the console reach the running app through `window.tillwell`. */
 function exposeRuntime(runtime) {
   window.tillwell = runtime;
+  window.dispatchEvent(new Event('tillwellready'));
 }
 
 /** Resolves with false when another tab has this device's database open. */
