@@ -22,10 +22,10 @@ export function createBackupService(context, services) {
     return {createdAt, utcOffset: platform.clock.getUtcOffset(createdAt)};
   }
 
-  function addBackup({reason, onProgress}) {
+  function addBackup({reason, ...options}) {
     const moment = getMoment();
     return backupFiles.addBackup({reason, moment}, path =>
-      writeBackup(context, {path, moment, onProgress}),
+      writeBackup(context, {...options, path, moment}),
     );
   }
 
@@ -91,15 +91,15 @@ export function createBackupService(context, services) {
 
     createBackup: request => enqueue(() => createBackup(request)),
 
-    /** Does nothing before the first run, or when today has its backup. */
-    ensureDailyBackup: () =>
+    /** Does nothing before the first run, or when today has its backup. The async `waitBeforePage` pauses it. */
+    ensureDailyBackup: ({waitBeforePage} = {}) =>
       enqueue(async () => {
         const today = getLocalDate(getMoment());
         const isDone = (await backupFiles.listBackups()).some(
           ({reason, date}) => reason === 'daily' && date === today,
         );
         if (!isDone && (await getDevice(database)).locationId) {
-          await createBackup({reason: 'daily'});
+          await createBackup({reason: 'daily', waitBeforePage});
         }
       }),
 

@@ -48,7 +48,7 @@ async function readPage(executor, {afterSequence, storeId}) {
  */
 export async function writeBackup(
   {database, platform},
-  {path, moment, onProgress},
+  {path, moment, onProgress, waitBeforePage},
 ) {
   const {id: storeId, name: storeName} = await getStore(database);
   let checksum = 0;
@@ -61,6 +61,7 @@ export async function writeBackup(
   await appendLines([formatHeaderLine({...moment, storeId, storeName})]);
   let afterSequence = 0;
   for (;;) {
+    await waitBeforePage?.();
     const request = {afterSequence, storeId};
     const {mutations, lastSequence, summary} = await database.read(executor =>
       readPage(executor, request),

@@ -1,11 +1,13 @@
 import {DAY_MS} from '@tillwell/core';
 import {createTestShop} from 'test/createTestShop';
 import {startSagaStore} from 'test/startSagaStore';
+import {activityDetected} from '../session/slice';
 import {
   CHECK_INTERVAL_MS,
   RETRY_INTERVAL_MS,
   runBackupSaga,
   START_DELAY_MS,
+  TOUCH_PAUSE_MS,
 } from './saga';
 import {backupSlice, selectHasBackupFailed} from './slice';
 
@@ -35,6 +37,17 @@ async function countBackupsAfter(durationMs) {
 test('a day with the app open gets one backup', async () => {
   expect(await countBackupsAfter(START_DELAY_MS)).toBe(1);
   expect(await countBackupsAfter(5 * CHECK_INTERVAL_MS)).toBe(1);
+});
+
+test('the backup waits while the screen is being touched', async () => {
+  await countBackupsAfter(START_DELAY_MS - 1);
+
+  store.dispatch(activityDetected());
+  expect(await countBackupsAfter(TOUCH_PAUSE_MS - 1)).toBe(0);
+  store.dispatch(activityDetected());
+  expect(await countBackupsAfter(TOUCH_PAUSE_MS - 1)).toBe(0);
+
+  expect(await countBackupsAfter(1)).toBe(1);
 });
 
 test('a change of date while the app stays open makes a backup', async () => {
