@@ -3,6 +3,7 @@ import {
   getNamesById,
   listProductStock,
   sumDeliveries,
+  sumStockBySupplier,
 } from 'database/reports/balances';
 import {sumLines} from 'database/reports/sales';
 import {createColumns, createFigures} from '../columns';
@@ -84,9 +85,8 @@ export async function loadSuppliersReport(request) {
   const {database, scope, t} = request;
   const productSales = await loadProductSales(request);
   const salesBySupplierId = groupBy(productSales.rows, row => row.supplierId);
-  const stockBySupplierId = groupBy(
-    await loadStockRows(request),
-    row => row.supplierId,
+  const stockBySupplierId = indexById(
+    await sumStockBySupplier(database, scope.locationId),
   );
   const deliveriesBySupplierId = indexById(
     await sumDeliveries(database, scope),
@@ -99,15 +99,15 @@ export async function loadSuppliersReport(request) {
   ]);
 
   const rows = [...supplierIds].map(id => {
-    const stockRows = stockBySupplierId.get(id) ?? [];
+    const {productCount = 0, valueAtCost = 0} = stockBySupplierId.get(id) ?? {};
     return {
       id: id ?? '',
       supplier: id
         ? namesById.get(id) ?? t('reports.unknown')
         : t('reports.noSupplier'),
-      productCount: stockRows.length,
+      productCount,
       delivered: deliveriesBySupplierId.get(id)?.delivered ?? 0,
-      ...sumMeasures(stockRows, ['valueAtCost']),
+      valueAtCost,
       ...getLineTotals(salesBySupplierId.get(id) ?? []),
     };
   });
