@@ -1,6 +1,7 @@
 import {useLocalization} from 'localization';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {isNumericColumn} from 'services/documents/cells';
 import {Icon} from '../Icon';
@@ -8,7 +9,7 @@ import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {CELL_PADDING} from './measureColumn';
 
-function getAlignment(column) {
+export function getAlignment(column) {
   return isNumericColumn(column) ? 'right' : 'left';
 }
 
@@ -55,17 +56,19 @@ export function HeaderCell({column, sort, onSort}) {
   );
 }
 
-export function BodyCell({column, text, isTotal}) {
+function BodyText({text, align, isStrong}) {
   return (
     <Text
       role="cell"
       style={styles.body}
-      weight={isTotal || column.isStrong ? 'SemiBold' : 'Regular'}
-      align={getAlignment(column)}>
+      weight={isStrong ? 'SemiBold' : 'Regular'}
+      align={align}>
       {text}
     </Text>
   );
 }
+
+export const BodyCell = memo(BodyText);
 
 const styles = StyleSheet.create({
   header: {

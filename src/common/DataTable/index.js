@@ -8,7 +8,7 @@ import {
 } from 'services/documents/columnWidths';
 import {createStyles, useTheme} from 'theme';
 import {MAX_SYSTEM_FONT_SCALE} from '../Text';
-import {BodyCell, HeaderCell} from './cells';
+import {BodyCell, getAlignment, HeaderCell} from './cells';
 import {measureColumn} from './measureColumn';
 import {Pager} from './Pager';
 
@@ -112,9 +112,9 @@ export function DataTable({
                 columns={shownColumns}
                 renderCell={column => (
                   <BodyCell
-                    column={column}
+                    align={getAlignment(column)}
                     text={column.texts[index]}
-                    isTotal={row === totalsRow}
+                    isStrong={row === totalsRow || column.isStrong}
                   />
                 )}
                 style={row === totalsRow ? styles.totalsRow : styles.bodyRow}

@@ -5,13 +5,28 @@ import {ScreenHeader} from 'common/Screen';
 import {useToday} from 'hooks/useShop';
 import {useLocalization} from 'localization';
 import {getPresetRanges} from 'localization/dateRanges';
-import {useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {REPORTS} from 'services/reports/definitions';
 import {useTheme} from 'theme';
 import {ReportPane} from './ReportPane';
 
 const MENU_WIDTH = 212;
+
+const MenuItem = memo(function ReportMenuItem({
+  reportId,
+  isSelected,
+  onSelect,
+}) {
+  const {t} = useLocalization();
+  return (
+    <ListRow
+      title={t(`reports.titles.${reportId}`)}
+      isSelected={isSelected}
+      onPress={() => onSelect(reportId)}
+    />
+  );
+});
 
 function ReportMenu({selectedId, onSelect}) {
   const {t} = useLocalization();
@@ -20,11 +35,11 @@ function ReportMenu({selectedId, onSelect}) {
       <ScreenHeader title={t('navigation.Reports')} />
       <ScrollView contentContainerStyle={styles.menu}>
         {Object.keys(REPORTS).map(reportId => (
-          <ListRow
+          <MenuItem
             key={reportId}
-            title={t(`reports.titles.${reportId}`)}
+            reportId={reportId}
             isSelected={reportId === selectedId}
-            onPress={() => onSelect(reportId)}
+            onSelect={onSelect}
           />
         ))}
       </ScrollView>
@@ -44,7 +59,10 @@ export function ReportsScreen() {
     grouping: 'day',
     productId: null,
   }));
-  const selectReport = selectedId => navigation.setParams({selectedId});
+  const selectReport = useCallback(
+    selectedId => navigation.setParams({selectedId}),
+    [navigation],
+  );
 
   return (
     <ListDetail

@@ -25,13 +25,15 @@ export function useReport(reportId, filters) {
   const {user} = useShop();
   const [sorts, setSorts] = useState({});
   const [pageIndexes, setPageIndexes] = useState({});
+  const [firstPart, setFirstPart] = useState();
   const {pagedSectionKey} = REPORTS[reportId];
-  const query = useServiceQuery(
+  const {data, error, isPlaceholderData, refetch} = useServiceQuery(
     'reports',
     'getReport',
     {
       reportId,
       ...filters,
+      onFirstPart: setFirstPart,
       ...(pagedSectionKey &&
         getPagingParams(pagedSectionKey, sorts, pageIndexes)),
     },
@@ -58,7 +60,7 @@ export function useReport(reportId, filters) {
   }
 
   return {
-    query,
+    query: {data: data ?? firstPart, error, isPlaceholderData, refetch},
     getTableProps,
     resetPages: () => setPageIndexes({}),
     getDocument: () =>

@@ -110,10 +110,13 @@ export function createReportsService({database, authorize, changes}, services) {
       return listReportLocations(database);
     },
 
-    /** Takes the fields of `requestSchema`. A section's rows are unsorted unless it `isSorted`. */
-    async getReport(values) {
+    /**
+     * Takes the fields of `requestSchema`. A section's rows are unsorted unless it `isSorted`.
+     * `onFirstPart` may receive the report without its last sections, while those load.
+     */
+    async getReport({onFirstPart, ...values}) {
       const request = await parseRequest(values);
-      return REPORTS[request.reportId].load(request);
+      return REPORTS[request.reportId].load({...request, onFirstPart});
     },
 
     /** Returns the report as a table document with all its rows, in the order of `sorts`. */

@@ -114,18 +114,26 @@ async function loadBestSellersSection(request) {
 }
 
 export async function loadOverview(request) {
-  const {database, scope, t} = request;
+  const {database, scope, t, onFirstPart} = request;
   const summary = await loadSalesSummary({
     ...request,
     grouping: chooseGrouping(scope),
   });
   const payments = await sumPayments(database, scope);
-  return {
+  const firstPart = {
     figures: summary.figures,
     chart: summary.chart,
     sections: [
       createPaymentsSection(t, payments),
       createReconciliationSection(t, summary.totals, payments),
+    ],
+  };
+  // The best sellers sum every line, which takes longer than all of the above.
+  onFirstPart?.(firstPart);
+  return {
+    ...firstPart,
+    sections: [
+      ...firstPart.sections,
       await loadBestSellersSection(request),
       createComparisonSection(t, summary),
     ],
