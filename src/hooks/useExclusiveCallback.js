@@ -1,24 +1,31 @@
 import {useRef, useState} from 'react';
 
-/** Returns `[run, isRunning]`. `run` ignores calls until the async `callback` has settled, so a double tap acts once. */
-export function useExclusiveCallback(callback) {
-  // A second tap can arrive before the state has rendered.
+/** Returns a function that ignores calls until the async `callback` has settled, so a double tap acts once. */
+export function useCallGuard(callback) {
   const isRunningRef = useRef(false);
-  const [isRunning, setIsRunning] = useState(false);
-
-  async function run(...args) {
+  return async function run(...args) {
     if (isRunningRef.current) {
       return;
     }
     isRunningRef.current = true;
-    setIsRunning(true);
     try {
       await callback(...args);
     } finally {
       isRunningRef.current = false;
+    }
+  };
+}
+
+/** Returns `[run, isRunning]`: useCallGuard's function, with a state that renders the component. */
+export function useExclusiveCallback(callback) {
+  const [isRunning, setIsRunning] = useState(false);
+  const run = useCallGuard(async (...args) => {
+    setIsRunning(true);
+    try {
+      await callback(...args);
+    } finally {
       setIsRunning(false);
     }
-  }
-
+  });
   return [run, isRunning];
 }

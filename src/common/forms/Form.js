@@ -1,8 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {usePreventRemove, useNavigation} from '@react-navigation/native';
-import {useExclusiveCallback} from 'hooks/useExclusiveCallback';
+import {useCallGuard} from 'hooks/useExclusiveCallback';
 import {useLocalization} from 'localization';
-import {Children, useEffect} from 'react';
+import {Children, memo, useEffect} from 'react';
 import {useController, useForm, useFormState} from 'react-hook-form';
 import {useLayout} from 'theme';
 import {Banner} from '../Badge';
@@ -31,22 +31,19 @@ export function useSchemaForm({schema, defaultValues, onSubmit}) {
     }
   }
 
-  const [submit] = useExclusiveCallback(() =>
-    form.handleSubmit(submitValues)(),
-  );
+  const submit = useCallGuard(() => form.handleSubmit(submitValues)());
 
   return {...form, submit};
 }
 
-/** Binds `component` (a field; TextField by default) to `name` in `form`. */
-export function FormField({
-  form,
+function ControlledField({
+  control,
   name,
   component: Field = TextField,
   ...props
 }) {
   const {formatError} = useLocalization();
-  const {field, fieldState} = useController({control: form.control, name});
+  const {field, fieldState} = useController({control, name});
   const {error} = fieldState;
   const message =
     error &&
@@ -61,6 +58,14 @@ export function FormField({
       {...props}
     />
   );
+}
+
+// A form renders again just after it has mounted, and its fields need not follow.
+const MemoizedField = memo(ControlledField);
+
+/** Binds `component` (a field; TextField by default) to `name` in `form`. */
+export function FormField({form, ...props}) {
+  return <MemoizedField control={form.control} {...props} />;
 }
 
 export function FormError({form}) {

@@ -4,7 +4,7 @@ import {FieldRow, FormError, FormField, useSchemaForm} from 'common/forms';
 import {Column} from 'common/Stack';
 import {Text} from 'common/Text';
 import {TaxFields} from 'components/Settings/TaxFields';
-import {useServiceMutation} from 'hooks/useService';
+import {useServiceWrite} from 'hooks/useService';
 import {useLocalization} from 'localization';
 import {useEffect} from 'react';
 import {useFormState} from 'react-hook-form';
@@ -25,7 +25,7 @@ const PIN_INPUT_PROPS = {
 function useSetupForm() {
   const {language} = useLocalization();
   const dispatch = useDispatch();
-  const {mutateAsync: setUpShop} = useServiceMutation('shop', 'setUpShop');
+  const setUpShop = useServiceWrite('shop', 'setUpShop');
   const form = useSchemaForm({
     schema: setupSchema,
     defaultValues: {
@@ -108,10 +108,23 @@ function OwnerFields({form}) {
   );
 }
 
+function SubmitButton({form}) {
+  const {t} = useLocalization();
+  const {isSubmitting} = useFormState({control: form.control});
+  return (
+    <Button
+      isLarge
+      variant="primary"
+      title={t('firstRun.submit')}
+      isLoading={isSubmitting}
+      onPress={form.submit}
+    />
+  );
+}
+
 export function SetupForm() {
   const {t} = useLocalization();
   const form = useSetupForm();
-  const {isSubmitting} = useFormState({control: form.control});
   return (
     <Column gap={16}>
       <Text variant="title" role="heading">
@@ -123,13 +136,7 @@ export function SetupForm() {
       </Text>
       <OwnerFields form={form} />
       <FormError form={form} />
-      <Button
-        isLarge
-        variant="primary"
-        title={t('firstRun.submit')}
-        isLoading={isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} />
     </Column>
   );
 }
