@@ -8,6 +8,9 @@ import {Row} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+/** Clears the footer in which a screen shows its total. */
+const WIDE_BOTTOM_OFFSET = 92;
+
 /** `action` is `{title, onPress}`, such as Undo. */
 export function showToast(message, {isError = false, action} = {}) {
   Toast.show({
@@ -59,7 +62,7 @@ export function ToastHost() {
       type="notice"
       position={isWide ? 'bottom' : 'top'}
       topOffset={top + 12}
-      bottomOffset={bottom + 24}
+      bottomOffset={bottom + WIDE_BOTTOM_OFFSET}
     />
   );
 }
