@@ -1,7 +1,9 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
+import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {createStyles, useLayout} from 'theme';
 import {useDialogs} from './dialogs/context';
+import {EmptyListContext} from './EmptyListContext';
 
 /**
  * Keeps a ListDetail's selection in the route's `selectedId` param. In a narrow
@@ -13,13 +15,18 @@ export function useSelection() {
   const {isWide} = useLayout();
   const {confirmLeavingForms} = useDialogs();
 
-  async function select(selectedId) {
-    if (!isWide) {
-      navigation.push(name, {...params, selectedId});
-    } else if (await confirmLeavingForms()) {
-      navigation.setParams({selectedId});
-    }
-  }
+  // `select` stays the same from one selection to the next, so memoized rows need not render.
+  const pushedParams = isWide ? null : params;
+  const select = useCallback(
+    async selectedId => {
+      if (!isWide) {
+        navigation.push(name, {...pushedParams, selectedId});
+      } else if (await confirmLeavingForms()) {
+        navigation.setParams({selectedId});
+      }
+    },
+    [confirmLeavingForms, isWide, name, navigation, pushedParams],
+  );
 
   function clearSelection() {
     if (!isWide && navigation.canGoBack()) {
@@ -37,20 +44,23 @@ export function useSelection() {
   };
 }
 
-/** Shows `list` beside `detail`, or `placeholder` when `detail` is falsy. A narrow window shows one pane. */
+/** Shows `list` beside `detail`, or `placeholder` while there is a row to choose. A narrow window shows one pane. */
 export function ListDetail({list, detail, placeholder, listWidth = 440}) {
   const styles = useStyles();
   const {isWide} = useLayout();
+  const [isListEmpty, setIsListEmpty] = useState(false);
   const hasDetail = Boolean(detail);
   return (
     <View style={styles.container}>
       {(isWide || !hasDetail) && (
         <View style={[styles.list, isWide ? {width: listWidth} : styles.pane]}>
-          {list}
+          <EmptyListContext value={setIsListEmpty}>{list}</EmptyListContext>
         </View>
       )}
       {(isWide || hasDetail) && (
-        <View style={styles.pane}>{detail || placeholder}</View>
+        <View style={styles.pane}>
+          {detail || (!isListEmpty && placeholder)}
+        </View>
       )}
     </View>
   );

@@ -1,4 +1,6 @@
+import {useContext, useLayoutEffect} from 'react';
 import {StyleSheet} from 'react-native';
+import {EmptyListContext} from './EmptyListContext';
 import {QueryState} from './States';
 import {VirtualList} from './VirtualList';
 
@@ -6,10 +8,14 @@ const getItemId = item => item.id;
 
 /** A virtualized list over a query, paged if it has `loadMore`. `emptyState` is an element. */
 export function QueryList({query, emptyState, ...listProps}) {
+  const reportIsEmpty = useContext(EmptyListContext);
+  const isEmpty = query.data?.length === 0;
+  useLayoutEffect(() => reportIsEmpty(isEmpty), [isEmpty, reportIsEmpty]);
+
   return (
     <QueryState query={query}>
       {items =>
-        items.length === 0 ? (
+        isEmpty ? (
           emptyState
         ) : (
           <VirtualList

@@ -9,7 +9,7 @@ import Package from 'lucide-react-native/icons/package';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {ProductRow} from './ProductRow';
 import {useCategory} from './useCategory';
@@ -30,6 +30,15 @@ function FilteredState({isLowStock, onAdd}) {
     />
   );
 }
+
+const SelectableRow = memo(function SelectableProductRow({
+  onSelect,
+  ...rowProps
+}) {
+  return (
+    <ProductRow {...rowProps} onPress={() => onSelect(rowProps.product.id)} />
+  );
+});
 
 /** `onAdd(defaultValues)` opens the form of a new product. */
 export function ProductList({selectedId, onSelect, onAdd}) {
@@ -81,10 +90,10 @@ export function ProductList({selectedId, onSelect, onAdd}) {
           )
         }
         renderRow={product => (
-          <ProductRow
+          <SelectableRow
             product={product}
             isSelected={product.id === selectedId}
-            onPress={() => onSelect(product.id)}
+            onSelect={onSelect}
           />
         )}
       />
