@@ -8,7 +8,7 @@ export function StockBadge({product: {stock, reorderLevel}}) {
   const values = {count: formatNumber(stock)};
   if (stock > reorderLevel) {
     return (
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      <Text variant="caption" color="textSecondary">
         {t('inventory.inStock', values)}
       </Text>
     );

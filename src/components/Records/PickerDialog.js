@@ -1,6 +1,7 @@
 import {Dialog} from 'common/dialogs/Dialog';
 import {SearchField} from 'common/forms';
 import {QueryList} from 'common/QueryList';
+import {SHORT_DRAW_DISTANCE} from 'common/VirtualList';
 import {useLocalization} from 'localization';
 import {StyleSheet} from 'react-native';
 import {RecordEmptyState} from './RecordEmptyState';
@@ -30,6 +31,7 @@ export function PickerDialog({
         style={styles.search}
       />
       <QueryList
+        drawDistance={SHORT_DRAW_DISTANCE}
         query={query}
         renderItem={renderItem}
         emptyState={<RecordEmptyState {...{textKey, icon, search}} />}
