@@ -20,6 +20,26 @@ test('a line that is swiped away comes back with Undo', async () => {
   await register.expectTotal('$14.00');
 });
 
+test('a line that is swiped and drawn back stays in the cart', async () => {
+  const {page, register} = await openRegister();
+  await register.addProduct('Tea');
+  const line = register.getLine('Tea');
+  const {x, y, width, height} = await line.boundingBox();
+  const moveTo = distance =>
+    page.mouse.move(x + width - 10 - distance, y + height / 2, {steps: 8});
+
+  await moveTo(0);
+  await page.mouse.down();
+  await moveTo(120);
+  await moveTo(20);
+  await page.mouse.up();
+
+  await waitForAssertion(async () =>
+    expect((await line.boundingBox()).x).toBe(x),
+  );
+  await register.expectTotal('$4.00');
+});
+
 test('a long cart scrolls to the line that is added', async () => {
   const {page, shop, register} = await openRegister();
   for (let index = 0; index < 20; index += 1) {

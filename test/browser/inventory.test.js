@@ -226,3 +226,13 @@ test('an empty inventory leads the owner to the import', async () => {
 
   await expectVisible(page.getByRole('heading', {name: 'Import'}));
 });
+
+test('a choice is asked for only while the list has rows', async () => {
+  const {page, shop, inventoryPage} = await openInventory();
+  await shop.addProduct({name: 'Tea'});
+  await expectVisible(page.getByText('Choose a product'));
+
+  await inventoryPage.search('zzz');
+
+  await expectHidden(page.getByText('Choose a product'));
+});

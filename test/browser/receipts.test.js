@@ -3,7 +3,7 @@ import {TEST_MAIL_ACCOUNT} from './pages/mailPage';
 import {createOrdersPage} from './pages/ordersPage';
 import {createReceiptPage} from './pages/receiptPage';
 import {waitForPlatformRecord} from './platformRecords';
-import {expectText} from './waitFor';
+import {expectText, waitForAssertion} from './waitFor';
 
 /** Opens order 0001 of a customer with an email address. `method` is the fixture's `sell` or `saveInvoice`. */
 async function openCustomerOrder(method, lineCount = 1) {
@@ -67,6 +67,18 @@ test('a receipt of 300 lines is emailed as a PDF', async () => {
 
   expect(attachment.name).toBe('Receipt-0001.pdf');
   expect(atob(attachment.contentBase64).slice(0, 4)).toBe('%PDF');
+});
+
+test('a receipt of 300 lines scrolls to its total', async () => {
+  const {page, orders} = await openCustomerOrder('sell', 300);
+  await orders.resendReceipt();
+  const paper = page.getByTestId('receipt');
+  await paper.hover();
+
+  await waitForAssertion(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await paper.getByText('Total', {exact: true}).count()).toBe(1);
+  });
 });
 
 test('an invoice is emailed to its customer as a PDF', async () => {

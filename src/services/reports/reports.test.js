@@ -102,6 +102,22 @@ describe('dates', () => {
     );
   });
 
+  test("the overview's first part holds its first sections", async () => {
+    await shop.sell([{product}]);
+    const onFirstPart = jest.fn();
+
+    const report = await shop.services.reports.getReport({
+      actorId: shop.ownerId,
+      reportId: 'overview',
+      ...MARCH_10,
+      onFirstPart,
+    });
+
+    expect(onFirstPart.mock.calls).toEqual([
+      [{...report, sections: report.sections.slice(0, 2)}],
+    ]);
+  });
+
   test('the overview compares with the days just before', async () => {
     await shop.sell([{product, qty: 4}]);
     shop.platform.clock.advance(DAY_MS);
