@@ -1,8 +1,7 @@
-import {FlashList} from '@shopify/flash-list';
 import {Icon} from 'common/Icon';
-import {FIRST_DRAW} from 'common/QueryList';
 import {Column} from 'common/Stack';
 import {Text} from 'common/Text';
+import {SHORT_DRAW_DISTANCE, VirtualList} from 'common/VirtualList';
 import {useLocalization} from 'localization';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import {memo, useEffect, useRef} from 'react';
@@ -11,10 +10,6 @@ import {shallowEqual, useSelector} from 'react-redux';
 import {selectLines} from 'store/cart/slice';
 import {CartLine} from './CartLine';
 import {useNewAddition} from './useNewAddition';
-
-const UNANCHORED_SCROLLING = {disabled: true};
-// The list measures every drawn line at each addition. This still draws an appended line before it scrolls in.
-const DRAW_DISTANCE = 150;
 
 const selectLineIds = state => selectLines(state).map(line => line.id);
 const renderLine = ({item}) => <CartLine lineId={item} />;
@@ -50,15 +45,13 @@ function LineList() {
   }
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={lineIds}
-        drawDistance={DRAW_DISTANCE}
-        overrideProps={FIRST_DRAW}
+        // Each addition measures every drawn line, and its own is drawn before it scrolls in.
+        drawDistance={SHORT_DRAW_DISTANCE}
         keyExtractor={String}
         renderItem={renderLine}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={UNANCHORED_SCROLLING}
         contentContainerStyle={styles.content}
       />
       <AutoScroll listRef={listRef} lastLineId={lineIds[lineIds.length - 1]} />
