@@ -5,7 +5,7 @@ import {yieldToEventLoop} from './yieldToEventLoop';
 
 const SALT_BYTE_COUNT = 16;
 /** A key press waits for at most one slice, which is about one frame on a tablet. */
-const ITERATIONS_PER_SLICE = 100;
+const ITERATIONS_PER_SLICE = 50;
 
 export function hashPin(pin, random) {
   const parameters = {
