@@ -17,39 +17,6 @@ export async function getNamesById(executor, table) {
   return new Map(rows.map(({id, name}) => [id, name]));
 }
 
-/** Selects the active products, and archived ones that still have stock, at one location or all. */
-function queryProductStock(executor, locationId, wrapSql) {
-  const levels = joinConditions([
-    ['productId = products.id'],
-    locationId && ['locationId = ?', locationId],
-  ]);
-  return queryByRowChunks(executor, 'products', ([chunkSql, ...chunkParams]) =>
-    executor.query(
-      wrapSql(`SELECT id, name AS product, sku, categoryId, supplierId, price, cost AS unitCost, reorderLevel,
-        (SELECT COALESCE(SUM(quantity), 0) FROM stockLevels WHERE ${levels.sql}) AS stock
-      FROM products WHERE ${chunkSql} AND +deletedAt IS NULL AND (+archived = 0 OR stock <> 0)`),
-      [...levels.params, ...chunkParams],
-    ),
-  );
-}
-
-export async function listProductStock(executor, locationId) {
-  const rows = await queryProductStock(executor, locationId, sql => sql);
-  // An edit between two chunks moves a product to a later rowid.
-  return mergeSums(rows, 'id', []);
-}
-
-/** Returns the `productCount` and `valueAtCost` of listProductStock's rows, by supplier `id`. */
-export async function sumStockBySupplier(executor, locationId) {
-  const rows = await queryProductStock(
-    executor,
-    locationId,
-    sql => `SELECT supplierId AS id, COUNT(*) AS productCount, SUM(MAX(stock, 0) * unitCost) AS valueAtCost
-      FROM (${sql}) GROUP BY +supplierId`,
-  );
-  return mergeSums(rows, 'id', ['productCount', 'valueAtCost']);
-}
-
 /** Returns the cost of the goods `delivered` in `scope`, by supplier `id`. */
 export async function sumDeliveries(executor, scope) {
   const rows = await queryByRowChunks(

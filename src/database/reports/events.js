@@ -1,4 +1,4 @@
-import {IS_ORDER_COUNTED, selectLocalTime} from './facts';
+import {IS_ORDER_COUNTED, selectLocalTime, selectName} from './facts';
 import {createEventFilter, createSaleFilter, queryByTimeChunks} from './scopes';
 
 /** By column key of the orders report. */
@@ -12,11 +12,6 @@ const ORDER_SORT_VALUES = {
   tax: 'tax',
   total: 'total',
 };
-
-/** A row may arrive before the record that it names. */
-function selectName(table, idSql, column = 'name') {
-  return `COALESCE((SELECT ${column} FROM ${table} WHERE id = ${idSql}), '')`;
-}
 
 /**
  * Returns, from each part of `scope`, the first `rowLimit` paid orders by `sort`

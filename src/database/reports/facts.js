@@ -32,6 +32,11 @@ export function selectLocalTime(table) {
   return `(${table}.createdAt + ${table}.utcOffset * 60000)`;
 }
 
+/** A row may arrive before the record that it names. */
+export function selectName(table, idSql, column = 'name') {
+  return `COALESCE((SELECT ${column} FROM ${table} WHERE id = ${idSql}), '')`;
+}
+
 export function selectSums(measures) {
   return measures.map(measure => `SUM(${measure}) AS ${measure}`).join(', ');
 }

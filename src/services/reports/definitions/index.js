@@ -19,7 +19,7 @@ export const REPORTS = {
   profit: {load: loadProfitReport},
   tax: {load: loadTaxReport},
   staff: {load: loadStaffReport},
-  inventory: {load: loadInventoryReport},
+  inventory: {load: loadInventoryReport, pagedSectionKey: 'products'},
   suppliers: {load: loadSuppliersReport},
   giftCards: {load: loadGiftCardsReport},
   noSale: {load: loadNoSaleReport},

@@ -1,35 +1,33 @@
 import {groupBy, indexById} from '@tillwell/core';
-import {
-  getNamesById,
-  listProductStock,
-  sumDeliveries,
-  sumStockBySupplier,
-} from 'database/reports/balances';
+import {getNamesById, sumDeliveries} from 'database/reports/balances';
 import {sumLines} from 'database/reports/sales';
+import {
+  listStockCandidates,
+  STOCK_MEASURES,
+  sumStockBySupplier,
+} from 'database/reports/stock';
 import {createColumns, createFigures} from '../columns';
 import {getLineTotals, sumMeasures} from '../figures';
+import {sortByValue} from '../sorting';
 import {loadProductSales} from './products';
 
-const STOCK_MEASURES = ['stock', 'valueAtCost', 'valueAtPrice'];
+const BY_NAME = {key: 'product', isDescending: false};
+const ALL_ROWS = {sort: BY_NAME, rowLimit: -1};
 
-/** Negative stock is a counting error, and has no value. */
-async function loadStockRows({database, scope}) {
+async function loadStockRows({database, scope}, selection) {
   const categoryNames = await getNamesById(database, 'categories');
-  const rows = await listProductStock(database, scope.locationId);
+  const rows = await listStockCandidates(database, scope.locationId, selection);
   for (const row of rows) {
-    const valuedStock = Math.max(0, row.stock);
     row.category = categoryNames.get(row.categoryId) ?? '';
-    row.valueAtCost = valuedStock * row.unitCost;
-    row.valueAtPrice = valuedStock * (row.price ?? 0);
   }
   return rows;
 }
 
-function createStockReport(t, rows, columnKeys) {
-  const totals = sumMeasures(rows, STOCK_MEASURES);
-  const lowStockCount = rows.filter(
-    row => row.stock <= row.reorderLevel,
-  ).length;
+async function loadStockReport({database, scope, t}, {columnKeys, ...section}) {
+  const {productCount, lowStockCount, ...totals} = sumMeasures(
+    await sumStockBySupplier(database, scope.locationId),
+    STOCK_MEASURES,
+  );
   return {
     figures: createFigures(t, {...totals, lowStockCount}, [
       'stock',
@@ -39,6 +37,7 @@ function createStockReport(t, rows, columnKeys) {
     ]),
     sections: [
       {
+        ...section,
         key: 'products',
         columns: createColumns(t, [
           'product',
@@ -49,9 +48,9 @@ function createStockReport(t, rows, columnKeys) {
           'valueAtCost',
           'valueAtPrice',
         ]),
-        rows,
+        rowCount: productCount,
         totals,
-        defaultSort: {key: 'product', isDescending: false},
+        defaultSort: BY_NAME,
       },
     ],
   };
@@ -59,26 +58,39 @@ function createStockReport(t, rows, columnKeys) {
 
 /** The stock list of the Inventory screen, which has no date range. */
 export async function loadStockList(request) {
-  return createStockReport(request.t, await loadStockRows(request), [
-    'sku',
-    'category',
-    'reorderLevel',
-  ]);
+  return loadStockReport(request, {
+    rows: await loadStockRows(request, ALL_ROWS),
+    columnKeys: ['sku', 'category', 'reorderLevel'],
+  });
 }
 
+/** A catalog can hold too many products to load, so this has only its first `rowLimit` rows. */
 export async function loadInventoryReport(request) {
-  const {database, scope, t} = request;
+  const {database, scope, t, sorts, rowLimit} = request;
+  const sort = sorts.products ?? BY_NAME;
   const salesByProductId = indexById(
     await sumLines(database, scope, 'productId'),
   );
-  const rows = await loadStockRows(request);
-  for (const row of rows) {
+  // The units sold are summed outside the database, which therefore cannot sort by them.
+  const isBySales = sort.key === 'soldQty';
+  const candidates = await loadStockRows(
+    request,
+    isBySales ? ALL_ROWS : {sort, rowLimit: rowLimit ?? -1},
+  );
+  for (const row of candidates) {
     row.soldQty = salesByProductId.get(row.id)?.soldQty ?? 0;
   }
-  return {
-    ...createStockReport(t, rows, ['category', 'soldQty']),
-    note: t('reports.notes.inventory'),
-  };
+  const rows = sortByValue(
+    candidates,
+    row => (isBySales ? row.soldQty : row.sortValue),
+    sort.isDescending,
+  ).slice(0, rowLimit);
+  const report = await loadStockReport(request, {
+    rows,
+    isSorted: true,
+    columnKeys: ['category', 'soldQty'],
+  });
+  return {...report, note: t('reports.notes.inventory')};
 }
 
 export async function loadSuppliersReport(request) {
