@@ -1,7 +1,7 @@
 import {Icon} from 'common/Icon';
 import {Column} from 'common/Stack';
 import {Text} from 'common/Text';
-import {SHORT_DRAW_DISTANCE, VirtualList} from 'common/VirtualList';
+import {VirtualList} from 'common/VirtualList';
 import {useLocalization} from 'localization';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import {memo, useEffect, useRef} from 'react';
@@ -10,6 +10,9 @@ import {shallowEqual, useSelector} from 'react-redux';
 import {selectLines} from 'store/cart/slice';
 import {CartLine} from './CartLine';
 import {useNewAddition} from './useNewAddition';
+
+// The list measures every drawn line at each addition. This still draws an appended line before it scrolls in.
+const DRAW_DISTANCE = 150;
 
 const selectLineIds = state => selectLines(state).map(line => line.id);
 const renderLine = ({item}) => <CartLine lineId={item} />;
@@ -48,8 +51,7 @@ function LineList() {
       <VirtualList
         ref={listRef}
         data={lineIds}
-        // Each addition measures every drawn line, and its own is drawn before it scrolls in.
-        drawDistance={SHORT_DRAW_DISTANCE}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={String}
         renderItem={renderLine}
         contentContainerStyle={styles.content}
