@@ -94,10 +94,7 @@ export function createPull({database, platform}, {createDeviceCaller}) {
           adoptEpoch(transaction, page.epoch),
         );
         pages.restart();
-      } else if (
-        page.remainingCount > 0 ||
-        (await hasNews(database, page, state))
-      ) {
+      } else if (await hasNews(database, page, state)) {
         await database.write(transaction =>
           storePages(transaction, {
             pages,
