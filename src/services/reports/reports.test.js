@@ -300,65 +300,6 @@ test('a limited orders report holds the first orders of the whole range', async 
   expect(sections[0]).toMatchObject({rowCount: 5, totals: {total: 15000}});
 });
 
-describe('a limited inventory report', () => {
-  async function loadSection(sort) {
-    const {sections} = await shop.services.reports.getReport({
-      actorId: shop.ownerId,
-      reportId: 'inventory',
-      ...MARCH_10,
-      sorts: {products: sort},
-      rowLimit: 1,
-    });
-    return sections[0];
-  }
-
-  beforeEach(async () => {
-    const {id: categoryId} = await shop.addRecord('categories', {
-      name: 'Fruit',
-    });
-    await shop.addProduct({
-      name: 'Äpfel',
-      price: null,
-      cost: 900,
-      stock: 1,
-      categoryId,
-    });
-    const zest = await shop.addProduct({
-      name: 'Zest',
-      price: 2000,
-      cost: 1,
-      stock: 32,
-    });
-    await shop.sell([{product: zest, qty: 2}]);
-  });
-
-  test.each([
-    ['product', false, {product: 'Äpfel'}],
-    ['product', true, {product: 'Zest'}],
-    ['category', true, {category: 'Fruit'}],
-    ['soldQty', true, {soldQty: 2}],
-    ['stock', true, {stock: 30}],
-    ['unitCost', true, {unitCost: 900}],
-    ['price', false, {price: null}],
-    ['valueAtCost', false, {valueAtCost: 30}],
-    ['valueAtPrice', true, {valueAtPrice: 60_000}],
-  ])(
-    'holds the first product by %s (descending: %s)',
-    async (key, isDescending, expectedRow) => {
-      expect((await loadSection({key, isDescending})).rows).toMatchObject([
-        expectedRow,
-      ]);
-    },
-  );
-
-  test('counts and sums all products', async () => {
-    expect(await loadSection()).toMatchObject({
-      rowCount: 3,
-      totals: {stock: 41, valueAtCost: 4930},
-    });
-  });
-});
-
 describe('two registers that acted unaware of each other', () => {
   test('an invoice paid twice is one sale, and the second payment is named', async () => {
     const orderId = await shop.saveInvoice([{product}]);

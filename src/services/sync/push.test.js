@@ -1,4 +1,5 @@
 /* The queue holds a sale, its refund and a second sale: three batches, since the refund needs a user's token. */
+import {setImmediate as waitForNextTurn} from 'node:timers/promises';
 import {readBooks} from 'test/sync/books';
 import {createSyncedShop, synchronizeAll} from 'test/sync/createSyncedShop';
 import {createTimeoutError} from 'test/sync/memoryNetwork';
@@ -56,7 +57,7 @@ test('the next batch leaves before the reply to the one before', async () => {
   interceptPushes(async (pushIndex, deliver) => {
     events.push(`request ${pushIndex}`);
     const reply = await deliver();
-    await new Promise(resolve => setImmediate(resolve));
+    await waitForNextTurn();
     events.push(`reply ${pushIndex}`);
     return reply;
   });
@@ -87,7 +88,7 @@ test('a batch that follows a lost one stays in the queue', async () => {
 test('a lost reply with another batch under way stores each mutation once', async () => {
   interceptPushes(async (pushIndex, deliver) => {
     const reply = await deliver();
-    await new Promise(resolve => setImmediate(resolve));
+    await waitForNextTurn();
     return pushIndex === 0 ? Promise.reject(createTimeoutError()) : reply;
   });
   await client.services.sync.synchronize();
