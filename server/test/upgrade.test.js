@@ -1,7 +1,9 @@
-/* The database of release 1.0.0, with a sale in it, takes the later migrations. */
+/* The database of release 1.0.0, with a refunded sale in it, takes the later migrations. */
+import {getPushLookups, mergeLedgers, parsePushBatch} from '@tillwell/core';
 import {createTemporaryDatabase} from '../dev/databases.js';
 import {createDatabase} from '../src/database/createDatabase.js';
 import {createLogger} from '../src/logger.js';
+import {loadPushState} from '../src/repositories/pushState.js';
 import {
   readMutations,
   selectMutationHeaders,
@@ -9,10 +11,11 @@ import {
 import {writeMutations} from '../src/repositories/writeMutations.js';
 import {createMutationFactory} from './support/mutations.js';
 
-const RELEASED_MIGRATIONS = ['001_records.js', '002_ledger.js', '003_host.js'];
+const RELEASED_MIGRATION_COUNT = 3;
 
 const factory = createMutationFactory({deviceId: 'device', userId: 'user'});
 const sale = factory.createSale();
+const refund = factory.createRefund(sale);
 let temporaryDatabase;
 let database;
 
@@ -27,10 +30,16 @@ beforeAll(async () => {
     {databaseUrl: temporaryDatabase.url, databasePoolSize: 2},
     createLogger({logLevel: 'silent'}),
   );
-  for (const name of RELEASED_MIGRATIONS) {
-    await database.migrate.up({name});
-  }
+  // The repositories write only the latest schema, so the rows are migrated down first.
+  await database.migrate.latest();
   await writeMutation(sale, 1);
+  await writeMutation(refund, 2);
+  const [appliedMigrations] = await database.migrate.list();
+  for (const {name} of appliedMigrations
+    .slice(RELEASED_MIGRATION_COUNT)
+    .reverse()) {
+    await database.migrate.down({name});
+  }
   await database.migrate.latest();
 });
 
@@ -39,17 +48,25 @@ afterAll(async () => {
   await temporaryDatabase.drop();
 });
 
-test('the sale is whole', async () => {
+test('the mutations are whole', async () => {
   const headers = await selectMutationHeaders(database, {since: 0, limit: 10});
 
-  expect(await readMutations(database, headers)).toEqual([sale]);
+  expect(await readMutations(database, headers)).toEqual([sale, refund]);
+});
+
+test('a push finds the earlier rows of an order', async () => {
+  const lookups = getPushLookups(parsePushBatch([factory.createTrash(sale)]));
+
+  const {ledger} = await loadPushState(database, lookups);
+
+  expect(ledger).toEqual(mergeLedgers(sale.rows, refund.rows));
 });
 
 test('a line without its order is refused', async () => {
   const {rows, ...header} = factory.createSale();
   const mutation = {...header, rows: {orderLines: rows.orderLines}};
 
-  await expect(writeMutation(mutation, 2)).rejects.toMatchObject({
+  await expect(writeMutation(mutation, 3)).rejects.toMatchObject({
     code: '23503',
   });
 });

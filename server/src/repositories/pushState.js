@@ -4,6 +4,7 @@ import {selectRowSets} from '../database/rowSets.js';
 import {selectLastMutation} from './readMutations.js';
 import {mapTables, selectRows, whereAny} from './rows.js';
 
+const ORDER_TABLES = ['orders', ...ORDER_LEDGER_TABLES];
 const MONEY_TABLES = ['orders', 'giftCardEntries'];
 
 const getIds = rows => rows.map(row => row.id);
@@ -18,15 +19,33 @@ function selectRecords(transaction, table, ids) {
   return table === 'users' ? query : whereAny(query, 'id', ids);
 }
 
-function selectLedgerRows(transaction, table, orderIds) {
-  return whereAny(
-    selectRows(transaction, table),
-    table === 'orders' ? 'id' : 'order_id',
-    orderIds,
-  ).orderBy(['synced_at', 'row_index']);
+/** Returns the rows of `orderIds` by table. `orderMutations` lists the mutations that wrote them. */
+async function loadLedger(transaction, orderIds, orderMutations) {
+  if (orderMutations.length === 0) {
+    return {};
+  }
+  const syncedAts = orderMutations.map(row => row.syncedAt);
+  const rowSets = await selectRowSets(
+    transaction,
+    mapTables(ORDER_TABLES, table =>
+      whereAny(
+        selectRows(transaction, table),
+        'synced_at',
+        syncedAts,
+        'bigint',
+      ).orderBy(['synced_at', 'row_index']),
+    ),
+  );
+  // An exchange or a correction has rows of other orders too.
+  const orderIdSet = new Set(orderIds);
+  return mapTables(ORDER_TABLES, table =>
+    rowSets[table].filter(row =>
+      orderIdSet.has(table === 'orders' ? row.id : row.orderId),
+    ),
+  );
 }
 
-/** Loads in one statement the `state` that getPushLookups names, and the log's `lastMutation`. */
+/** Loads the `state` that getPushLookups names, and the log's `lastMutation`. New orders need one statement. */
 export async function loadPushState(transaction, lookups) {
   const {mutationIds, rowIds, recordIds, orderIds} = lookups;
   const rowSets = await selectRowSets(transaction, {
@@ -38,8 +57,10 @@ export async function loadPushState(transaction, lookups) {
     records: mapTables(Object.keys(recordIds), table =>
       selectRecords(transaction, table, recordIds[table]),
     ),
-    ledger: mapTables(['orders', ...ORDER_LEDGER_TABLES], table =>
-      selectLedgerRows(transaction, table, orderIds),
+    orderMutations: whereAny(
+      transaction('order_mutations').select({syncedAt: 'synced_at'}),
+      'order_id',
+      orderIds,
     ),
     moneyRows: mapTables(recordIds.stores ? MONEY_TABLES : [], table =>
       transaction(SYNCED_TABLES[table].name).select('id').limit(1),
@@ -59,7 +80,7 @@ export async function loadPushState(transaction, lookups) {
     ),
     records: rowSets.records,
     hasMoneyRows: Object.values(rowSets.moneyRows).flat().length > 0,
-    ledger: rowSets.ledger,
+    ledger: await loadLedger(transaction, orderIds, rowSets.orderMutations),
     adjustments: rowSets.movesWithoutOrder.filter(isStockAdjustment),
   };
 }

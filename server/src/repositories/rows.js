@@ -11,8 +11,8 @@ export function selectRows(executor, table) {
  * Binds `values` as one array, so their number is not limited. The subquery hides
  * them from the planner, which takes longer to weigh each than to look it up.
  */
-export function whereAny(query, column, values) {
-  return query.whereRaw('?? = ANY((SELECT ?::text[])::text[])', [
+export function whereAny(query, column, values, sqlType = 'text') {
+  return query.whereRaw(`?? = ANY((SELECT ?::${sqlType}[])::${sqlType}[])`, [
     column,
     formatArray(values),
   ]);

@@ -1,4 +1,4 @@
-import {isRecordTable, numberMutations} from '@tillwell/core';
+import {getOrderIds, isRecordTable, numberMutations} from '@tillwell/core';
 import {SYNCED_TABLES} from '../database/columns.js';
 import {formatArray} from '../database/formatArray.js';
 import {buildRejectionDeletion} from './rejections.js';
@@ -12,6 +12,11 @@ const HEADER_COLUMNS = [
   {field: 'userId', name: 'user_id', sqlType: 'text'},
   {field: 'deviceId', name: 'device_id', sqlType: 'text'},
   {field: 'createdAt', name: 'created_at', sqlType: 'bigint'},
+];
+
+const ORDER_MUTATION_COLUMNS = [
+  {field: 'orderId', name: 'order_id', sqlType: 'text'},
+  {field: 'syncedAt', name: 'synced_at', sqlType: 'bigint'},
 ];
 
 function addColumnValues(columns, rows) {
@@ -28,7 +33,7 @@ function bindColumn({values, sqlType}) {
     : {sql: `unnest(?::${sqlType}[])`, binding: formatArray(values)};
 }
 
-/** The arrays expand in step. `id` is unique, so several rows always have one. */
+/** The arrays expand in step. Rows are distinct, so several always have one. */
 function buildInsert(transaction, tableName, columns, {shouldReplace} = {}) {
   const names = columns.map(column => column.name);
   const boundColumns = columns.map(bindColumn);
@@ -75,6 +80,20 @@ function buildRowInsert(transaction, table, {rows, syncedAts, rowIndexes}) {
   );
 }
 
+/** Returns no statement, or the one that lists each of `mutations` under its orders. */
+function buildOrderMutationInserts(transaction, mutations) {
+  const rows = mutations.flatMap(mutation =>
+    getOrderIds(mutation).map(orderId => ({
+      orderId,
+      syncedAt: mutation.syncedAt,
+    })),
+  );
+  const columns = addColumnValues(ORDER_MUTATION_COLUMNS, rows);
+  return rows.length > 0
+    ? [buildInsert(transaction, 'order_mutations', columns)]
+    : [];
+}
+
 /**
  * Appends `mutations` to the log after `lastMutation`, stores their rows and deletes
  * their earlier rejections, all in one statement. Returns the `syncedAt` of each.
@@ -102,6 +121,7 @@ export async function writeMutations(
     ...[...groupRowsByTable(numberedMutations)].map(([table, group]) =>
       buildRowInsert(transaction, table, group),
     ),
+    ...buildOrderMutationInserts(transaction, numberedMutations),
     buildRejectionDeletion(
       transaction,
       mutations.map(mutation => mutation.id),
