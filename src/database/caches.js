@@ -4,13 +4,13 @@ import {LINE_MEASURES, selectLineFacts, selectSums} from './reports/facts';
 function addStockMovesToLevels(transaction, firstSequence) {
   return transaction.query(
     `INSERT OR REPLACE INTO stockLevels (productId, locationId, quantity, soldQuantity)
-    SELECT moves.productId, moves.locationId,
-      COALESCE(levels.quantity, 0) + SUM(moves.delta),
-      COALESCE(levels.soldQuantity, 0) - SUM(CASE WHEN moves.orderId IS NULL THEN 0 ELSE moves.delta END)
-    FROM stockMoves AS moves INDEXED BY stockMovesByMutation
-    LEFT JOIN stockLevels AS levels USING (productId, locationId)
-    WHERE moves.mutationSequence >= ?
-    GROUP BY moves.productId, moves.locationId`,
+    SELECT productId, locationId, COALESCE(quantity, 0) + delta, COALESCE(soldQuantity, 0) - orderDelta
+    FROM (
+      SELECT productId, locationId, SUM(delta) AS delta,
+        SUM(CASE WHEN orderId IS NULL THEN 0 ELSE delta END) AS orderDelta
+      FROM stockMoves INDEXED BY stockMovesByMutation
+      WHERE mutationSequence >= ? GROUP BY productId, locationId
+    ) LEFT JOIN stockLevels USING (productId, locationId)`,
     [firstSequence],
   );
 }
@@ -85,7 +85,8 @@ function createMonthlySalesStatement(operator, sequenceLimit) {
     },
     sequenceLimit,
   });
-  const keyColumns = 'month, productId, locationId, taxRate';
+  // SQLite sorts fastest when the first column decides.
+  const keyColumns = 'productId, month, locationId, taxRate';
   return `INSERT OR REPLACE INTO monthlyProductSales (${keyColumns}, ${LINE_MEASURES.join(
     ', ',
   )})

@@ -54,7 +54,9 @@ export async function insertValues(
   for (const chunk of splitIntoChunks(valueLists, chunkSize)) {
     const params = [...constants];
     for (const values of chunk) {
-      varyingIndexes.forEach(index => params.push(values[index]));
+      for (const index of varyingIndexes) {
+        params.push(values[index]);
+      }
     }
     const rows = Array(chunk.length).fill(rowPlaceholders).join(', ');
     await transaction.query(`${prefix} (VALUES ${rows})`, params);

@@ -24,8 +24,11 @@ async function writeRecords(transaction, table, entries, shouldReplace) {
     ),
   );
   const valueLists = [];
+  let hasReplacements = false;
   for (const entry of entries) {
-    if (shouldReplace(entry, storedById.get(entry.row.id))) {
+    const stored = storedById.get(entry.row.id);
+    if (shouldReplace(entry, stored)) {
+      hasReplacements ||= stored !== undefined;
       storedById.set(entry.row.id, entry.row);
       valueLists.push([
         ...getRowValues(table, entry),
@@ -37,7 +40,7 @@ async function writeRecords(transaction, table, entries, shouldReplace) {
     table,
     columns: ['mutationSequence', ...TABLE_COLUMNS[table], ...SEARCH_COLUMNS],
     valueLists,
-    shouldReplace: true,
+    shouldReplace: hasReplacements,
   });
   return valueLists.length;
 }

@@ -1,3 +1,4 @@
+import {INDEX_STATEMENTS} from './indexes';
 import {DEVICE_STATEMENTS} from './initial/device';
 import {ORDER_STATEMENTS} from './initial/orders';
 import {RECORD_STATEMENTS} from './initial/records';
@@ -17,4 +18,5 @@ export const MIGRATIONS = [
     ...REPORT_STATEMENTS,
     ...SYNC_STATEMENTS,
   ],
+  INDEX_STATEMENTS,
 ];

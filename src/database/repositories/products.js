@@ -40,7 +40,8 @@ export async function searchProducts(
   const where = joinConditions([
     // A partial index applies only to a literal, not to a bound parameter.
     [`archived = ${isArchived ? 1 : 0} AND deletedAt IS NULL`],
-    categoryId && ['categoryId = ?', categoryId],
+    // `+` keeps the index of the sort order in the plan, which ends at `limit`.
+    categoryId && ['+categoryId = ?', categoryId],
     supplierId && ['supplierId = ?', supplierId],
     ...getOrderedSearchConditions(search),
     isLowStock && [`${STOCK} <= reorderLevel`, locationId],

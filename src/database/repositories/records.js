@@ -26,7 +26,7 @@ export async function listRecords(
 const USAGE_SOURCES = {
   products: [
     "stockMoves WHERE productId = ? AND (orderId IS NOT NULL OR reason IN ('delivery', 'count'))",
-    "orders JOIN orderLines ON orderId = orders.id WHERE status = 'invoice' AND productId = ?",
+    "orders CROSS JOIN orderLines ON orderId = orders.id WHERE status = 'invoice' AND productId = ?",
   ],
   categories: ['products WHERE categoryId = ? AND deletedAt IS NULL'],
   customers: ['orders WHERE customerId = ?'],
