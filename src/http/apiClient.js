@@ -31,6 +31,15 @@ function createTransportError(error) {
   );
 }
 
+/** Returns `value` as `schema` parses it, or throws `invalidReply`. */
+export function parseReply(schema, value) {
+  const {success, data, error} = schema.safeParse(value);
+  if (!success) {
+    throw new DomainError('invalidReply', describeSchemaError(error));
+  }
+  return data;
+}
+
 export function createApiClient({adapter}) {
   const client = axios.create({
     adapter,
@@ -46,7 +55,7 @@ export function createApiClient({adapter}) {
   /**
    * Returns the validated reply, or throws a DomainError with the host's code,
    * `hostTimeout`, `hostUnreachable` or `invalidReply`. `body` may be JSON text, and
-   * `onUploaded` is called once it is sent.
+   * `onUploaded` is called once it is sent. `replySchema` replaces the endpoint's.
    * @template {keyof Operations} Name
    * @param {Name} name
    * @returns {Promise<Operations[Name]['responses'][200]['content']['application/json']>}
@@ -73,10 +82,6 @@ export function createApiClient({adapter}) {
     if (response.status !== 200) {
       throw createReplyError(response);
     }
-    const {success, data, error} = reply.safeParse(response.data);
-    if (!success) {
-      throw new DomainError('invalidReply', describeSchemaError(error));
-    }
-    return data;
+    return parseReply(request.replySchema ?? reply, response.data);
   };
 }

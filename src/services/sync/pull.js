@@ -1,3 +1,4 @@
+import {pullReplySchema} from '@tillwell/core';
 import {withMutationWriter} from 'database/applyMutations';
 import {refreshAllSoldQuantities} from 'database/caches';
 import {
@@ -10,10 +11,17 @@ import {
 import {getDevice, updateDevice} from 'database/repositories/device';
 import {getHost, updateHost} from 'database/repositories/hostState';
 import {listRecords} from 'database/repositories/records';
+import {parseReply} from 'http/apiClient';
+import {z} from 'zod';
 import {createBatchSize} from './batchSize';
 import {createPageReader} from './pageReader';
 
 const FIRST_SYNC_PAGES_PER_TRANSACTION = 20;
+
+/** Leaves the mutations to storePage, which validates them while the host prepares the next page. */
+const pageEnvelopeSchema = pullReplySchema.extend({
+  mutations: z.array(z.unknown()),
+});
 
 async function storeMutations(transaction, mutations, {write, now}) {
   const storedMutations = await write(mutations);
@@ -39,7 +47,8 @@ async function completeFirstPull(transaction) {
 }
 
 async function storePage(transaction, page, options) {
-  const {mutations, cursor, canSendMail, lastRegisterNumber} = page;
+  const {cursor, canSendMail, lastRegisterNumber} = page;
+  const mutations = parseReply(pullReplySchema.shape.mutations, page.mutations);
   await storeMutations(transaction, mutations, options);
   await updateClientState(transaction, {cursor, canSendMail});
   await updateHost(transaction, {lastRegisterNumber});
@@ -117,7 +126,10 @@ export function createPull({database, platform}, {createDeviceCaller}) {
       fetchPage(since) {
         const limit = batchSize.getLimit();
         return batchSize.measureRequest(limit, () =>
-          callHost('pullMutations', {query: {since, limit}}),
+          callHost('pullMutations', {
+            query: {since, limit},
+            replySchema: pageEnvelopeSchema,
+          }),
         );
       },
     });

@@ -59,6 +59,20 @@ test('a first sync keeps the pages before a failed request', async () => {
   expect(device.selectRows('mutations')).toHaveLength(3);
 });
 
+test('a page with an invalid row is not stored', async () => {
+  const client = await shop.addClient();
+  await host.sell([{product}]);
+  interceptPulls(async (pageIndex, deliver) => {
+    const response = await deliver();
+    return {...response, data: response.data.replace('"qty":1', '"qty":0')};
+  });
+
+  const {error} = await client.services.sync.synchronize();
+
+  expect(error.code).toBe('invalidReply');
+  expect(client.selectRows('orders')).toEqual([]);
+});
+
 test('a register sells while it waits for a page', async () => {
   const client = await shop.addClient();
   await sellOnHost();
