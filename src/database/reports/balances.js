@@ -2,11 +2,11 @@ import {joinConditions, queryByValues} from '../sql';
 import {IS_ORDER_COUNTED, selectLocalTime} from './facts';
 import {createEventFilter, mergeSums, queryByRowChunks} from './scopes';
 
-/** Returns `id`, `name`, `sku`, `categoryId` and `supplierId`, of archived and deleted products too. */
+/** Returns `id`, `name`, `sku` and `categoryId`, of archived and deleted products too. */
 export function findProductLabels(executor, ids) {
   return queryByValues(
     executor,
-    'SELECT id, name, sku, categoryId, supplierId FROM products WHERE id IN (?)',
+    'SELECT id, name, sku, categoryId FROM products WHERE id IN (?)',
     ids,
   );
 }

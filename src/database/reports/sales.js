@@ -35,20 +35,31 @@ const DIMENSIONS = {
   taxRate: 'taxRate',
 };
 
-function queryFactSums(
-  executor,
-  scope,
-  {selectFacts, measures, dimension, condition},
-) {
+/** Returns the query that sums `measures` over `source`, a FROM clause, for each `id`. */
+function selectGroupSums(source, {dimension, measures}) {
+  if (dimension === 'supplierId') {
+    // Summing by product first looks each product up once.
+    const productSums = selectGroupSums(source, {
+      dimension: 'productId',
+      measures,
+    });
+    return `SELECT (SELECT supplierId FROM products WHERE id = productSums.id) AS id, ${selectSums(
+      measures,
+    )}
+      FROM (${productSums}) AS productSums GROUP BY 1`;
+  }
+  return `SELECT ${DIMENSIONS[dimension]} AS id, ${selectSums(measures)}
+    FROM ${source} GROUP BY 1`;
+}
+
+function queryFactSums(executor, scope, {selectFacts, condition, ...grouping}) {
   return queryByTimeChunks(scope, chunk => {
     const facts = selectFacts({
       saleFilter: createSaleFilter(chunk, condition),
       refundFilter: createEventFilter('refunds', chunk, condition),
     });
     return executor.query(
-      `SELECT ${DIMENSIONS[dimension]} AS id, ${selectSums(measures)} FROM (${
-        facts.sql
-      }) GROUP BY 1`,
+      selectGroupSums(`(${facts.sql})`, grouping),
       facts.params,
     );
   });
@@ -64,25 +75,24 @@ export async function sumOrders(executor, scope, dimension) {
   return mergeSums(rows, 'id', ORDER_MEASURES);
 }
 
-function queryLineSums(executor, scope, dimension, condition) {
+function queryLineSums(executor, scope, options) {
   return queryFactSums(executor, scope, {
+    ...options,
     selectFacts: selectLineFacts,
-    measures: LINE_MEASURES,
-    dimension,
-    condition,
   });
 }
 
 /** Returns one product's LINE_MEASURES by 'day' or 'hour'. */
 export async function sumProductLines(executor, scope, dimension, productId) {
-  const rows = await queryLineSums(executor, scope, dimension, [
-    'orderLines.productId = ?',
-    productId,
-  ]);
+  const rows = await queryLineSums(executor, scope, {
+    dimension,
+    measures: LINE_MEASURES,
+    condition: ['orderLines.productId = ?', productId],
+  });
   return mergeSums(rows, 'id', LINE_MEASURES);
 }
 
-function queryMonthlySums(executor, scope, dimension) {
+function queryMonthlySums(executor, scope, grouping) {
   function queryChunk({start, end, locationId}) {
     const where = joinConditions([
       ['month >= ? AND month < ?', start, end],
@@ -91,37 +101,58 @@ function queryMonthlySums(executor, scope, dimension) {
       ['(soldQty <> 0 OR refundedQty <> 0 OR refunds <> 0)'],
     ]);
     return executor.query(
-      `SELECT ${DIMENSIONS[dimension]} AS id, ${selectSums(
-        LINE_MEASURES,
-      )} FROM monthlyProductSales WHERE ${where.sql} GROUP BY 1`,
+      selectGroupSums(`monthlyProductSales WHERE ${where.sql}`, grouping),
       where.params,
     );
   }
   return queryByTimeChunks(scope, queryChunk, MONTHLY_CHUNK_MS);
 }
 
-/** Returns the LINE_MEASURES by 'productId' or 'taxRate'. Whole months come from the cache, other days from the lines. */
-export async function sumLines(executor, scope, dimension) {
-  const firstMonthStart = moment
-    .utc(scope.start - 1)
-    .startOf('month')
+const floorToMonth = time => moment.utc(time).startOf('month').valueOf();
+
+function ceilToMonth(time) {
+  return moment
+    .utc(floorToMonth(time - 1))
     .add(1, 'month')
     .valueOf();
-  const monthsStart = Math.min(firstMonthStart, scope.end);
-  const monthsEnd = Math.max(
-    moment.utc(scope.end).startOf('month').valueOf(),
-    monthsStart,
-  );
+}
+
+async function hasFacts(executor, scope) {
+  const facts = selectOrderFacts({
+    saleFilter: createSaleFilter(scope),
+    refundFilter: createEventFilter('refunds', scope),
+  });
+  return Boolean(await executor.queryOne(`${facts.sql} LIMIT 1`, facts.params));
+}
+
+/** Returns the part of `scope` that the cache covers. That includes a month with nothing after `scope.end`, as the current one. */
+async function findCachedRange(executor, scope) {
+  const start = Math.min(ceilToMonth(scope.start), scope.end);
+  const end = Math.max(floorToMonth(scope.end), start);
+  const restOfMonth = {...scope, start: scope.end, end: ceilToMonth(scope.end)};
+  const isMonthComplete =
+    end < scope.end && !(await hasFacts(executor, restOfMonth));
+  return {start, end: isMonthComplete ? scope.end : end};
+}
+
+/**
+ * Returns `measures`, some of LINE_MEASURES, by 'productId', 'supplierId' or 'taxRate'.
+ * Whole months come from the cache, other days from the lines.
+ */
+export async function sumLines(
+  executor,
+  scope,
+  dimension,
+  measures = LINE_MEASURES,
+) {
+  const grouping = {dimension, measures};
+  const cached = await findCachedRange(executor, scope);
   const rowChunks = [
-    await queryLineSums(executor, {...scope, end: monthsStart}, dimension),
-    await queryMonthlySums(
-      executor,
-      {...scope, start: monthsStart, end: monthsEnd},
-      dimension,
-    ),
-    await queryLineSums(executor, {...scope, start: monthsEnd}, dimension),
+    await queryLineSums(executor, {...scope, end: cached.start}, grouping),
+    await queryMonthlySums(executor, {...scope, ...cached}, grouping),
+    await queryLineSums(executor, {...scope, start: cached.end}, grouping),
   ];
-  return mergeSums(rowChunks.flat(), 'id', LINE_MEASURES);
+  return mergeSums(rowChunks.flat(), 'id', measures);
 }
 
 /** Returns the PAYMENT_MEASURES by method. An overpayment is a second payment of one invoice. */

@@ -26,34 +26,35 @@ const SORT_VALUES = {
   valueAtPrice: VALUE_AT_PRICE,
 };
 
-/** Runs `createSql(source)` on each part of the catalog. `source` has the columns of `products`, and `stock`. */
-function queryStock(executor, locationId, createSql) {
+/** Runs `createSql(source)`. `source` has the columns of `products` and `stock`, for the products that meet `condition`. */
+function queryStock(executor, {locationId, condition}, createSql) {
   const levels = joinConditions([
     ['productId = products.id'],
     locationId && ['locationId = ?', locationId],
   ]);
-  return queryByRowChunks(
-    executor,
-    'products',
-    ([chunkSql, ...chunkParams]) => {
-      // OFFSET keeps SQLite from repeating the subquery for each use of `stock`.
-      const source = `(
-      SELECT id, name, sortName, sku, categoryId, supplierId, price, cost, reorderLevel,
-        (SELECT COALESCE(SUM(quantity), 0) FROM stockLevels WHERE ${levels.sql}) AS stock
-      FROM products WHERE ${chunkSql} AND +deletedAt IS NULL AND (+archived = 0 OR stock <> 0)
-      LIMIT -1 OFFSET 0
-    )`;
-      return executor.query(createSql(source), [
-        ...levels.params,
-        ...chunkParams,
-      ]);
-    },
+  const [conditionSql, ...conditionParams] = condition;
+  // OFFSET keeps SQLite from repeating the subquery for each use of `stock`.
+  const source = `(
+    SELECT id, name, sortName, sku, categoryId, supplierId, price, cost, reorderLevel,
+      (SELECT COALESCE(SUM(quantity), 0) FROM stockLevels WHERE ${levels.sql}) AS stock
+    FROM products WHERE ${conditionSql} AND +deletedAt IS NULL AND (+archived = 0 OR stock <> 0)
+    LIMIT -1 OFFSET 0
+  )`;
+  return executor.query(createSql(source), [
+    ...levels.params,
+    ...conditionParams,
+  ]);
+}
+
+function queryStockByChunks(executor, locationId, createSql) {
+  return queryByRowChunks(executor, 'products', condition =>
+    queryStock(executor, {locationId, condition}, createSql),
   );
 }
 
 /**
- * Returns, from each part of the catalog, the first `rowLimit` products by `sort`
- * (all for -1). The first of the whole catalog are among them, by `sortValue`, then `id`.
+ * Returns candidates for the first `rowLimit` products by `sort` (all for -1).
+ * The first of the whole catalog are among them, by `sortValue`, then `id`.
  */
 export async function listStockCandidates(
   executor,
@@ -61,24 +62,33 @@ export async function listStockCandidates(
   {sort, rowLimit},
 ) {
   const direction = sort.isDescending ? 'DESC' : 'ASC';
-  const rows = await queryStock(
-    executor,
-    locationId,
+  const ordering = `${direction}, id ${direction} LIMIT ${Number(rowLimit)}`;
+  const createSql =
     source => `SELECT id, name AS product, sku, categoryId, price, cost AS unitCost, reorderLevel, stock,
-        ${VALUE_AT_COST} AS valueAtCost, ${VALUE_AT_PRICE} AS valueAtPrice, ${
+      ${VALUE_AT_COST} AS valueAtCost, ${VALUE_AT_PRICE} AS valueAtPrice, ${
       SORT_VALUES[sort.key]
     } AS sortValue
-      FROM ${source} ORDER BY sortValue ${direction}, id ${direction} LIMIT ${Number(
-      rowLimit,
-    )}`,
-  );
+    FROM ${source} ORDER BY sortValue ${ordering}`;
+
+  if (sort.key === 'product' && rowLimit !== -1) {
+    // The index of names gives the first active products without a pass over the catalog.
+    const condition = [
+      `rowid IN (
+        SELECT rowid FROM products WHERE archived = 1 UNION ALL SELECT * FROM (
+          SELECT rowid FROM products WHERE archived = 0 AND deletedAt IS NULL ORDER BY sortName ${ordering}
+        )
+      )`,
+    ];
+    return queryStock(executor, {locationId, condition}, createSql);
+  }
+  const rows = await queryStockByChunks(executor, locationId, createSql);
   // An edit between two chunks moves a product to a later rowid.
   return mergeSums(rows, 'id', []);
 }
 
 /** Returns the STOCK_MEASURES by supplier `id`. */
 export async function sumStockBySupplier(executor, locationId) {
-  const rows = await queryStock(
+  const rows = await queryStockByChunks(
     executor,
     locationId,
     source => `SELECT supplierId AS id, COUNT(*) AS productCount, SUM(stock <= reorderLevel) AS lowStockCount,

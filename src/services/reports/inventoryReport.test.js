@@ -67,3 +67,17 @@ test('a limited report counts and sums all products', async () => {
     totals: {stock: 41, valueAtCost: 4930},
   });
 });
+
+test('an archived product with stock takes its place by name', async () => {
+  const anise = await shop.addProduct({name: 'Anise', stock: 5});
+  await shop.sell([{product: anise}]);
+  await shop.services.records.removeRecord({
+    actorId: shop.ownerId,
+    table: 'products',
+    id: anise.id,
+  });
+
+  expect((await loadSection()).rows).toMatchObject([
+    {product: 'Anise', stock: 4},
+  ]);
+});

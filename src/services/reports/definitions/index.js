@@ -8,15 +8,15 @@ import {loadInventoryReport, loadSuppliersReport} from './stock';
 /**
  * By id, in the order of the menu. `load` returns `{figures, chart, note, sections}`,
  * from which the screen, the PDF and the CSV are all drawn. `pagedSectionKey` names
- * a section that the database sorts and limits; all others hold every row.
+ * a section that `load` sorts and limits; all others hold every row.
  */
 export const REPORTS = {
   overview: {load: loadOverview},
   sales: {load: loadSalesReport, hasGrouping: true},
   orders: {load: loadOrdersReport, pagedSectionKey: 'orders'},
-  items: {load: loadItemsReport},
+  items: {load: loadItemsReport, pagedSectionKey: 'products'},
   productTrend: {load: loadProductTrend, hasGrouping: true, hasProduct: true},
-  profit: {load: loadProfitReport},
+  profit: {load: loadProfitReport, pagedSectionKey: 'products'},
   tax: {load: loadTaxReport},
   staff: {load: loadStaffReport},
   inventory: {load: loadInventoryReport, pagedSectionKey: 'products'},

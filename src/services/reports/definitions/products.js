@@ -10,9 +10,11 @@ import {
   getPeriodSort,
   groupIntoPeriods,
 } from '../periods';
-import {sortByValue} from '../sorting';
+import {sortByValue, sortSectionRows} from '../sorting';
 
-/** Adds the current `product` name, `category` and `supplierId` to `rows`, whose `id` is a product's. */
+const LABEL_KEYS = ['product', 'sku', 'category'];
+
+/** Adds the current `product` name, `sku` and `category` to `rows`, whose `id` is a product's. */
 export async function addProductLabels({database, t}, rows) {
   const productsById = indexById(
     await findProductLabels(
@@ -26,81 +28,83 @@ export async function addProductLabels({database, t}, rows) {
     row.product = product?.name ?? t('reports.unknown');
     row.sku = product?.sku ?? '';
     row.category = categoryNames.get(product?.categoryId) ?? '';
-    row.supplierId = product?.supplierId ?? null;
   }
   return rows;
 }
 
-export async function loadProductSales(request) {
-  const sums = await sumLines(request.database, request.scope, 'productId');
+/** Returns the section of the first `rowLimit` products sold. Only those get their labels, unless the labels decide the order. */
+async function loadProductSection(request, {columnKeys, defaultSort}) {
+  const {database, scope, t, sorts, rowLimit} = request;
+  const sums = (await sumLines(database, scope, 'productId')).map(
+    addLineFigures,
+  );
+  const sort = sorts.products ?? defaultSort;
+  const takeFirstRows = rows =>
+    sortSectionRows({rows}, sort).slice(0, rowLimit);
   return {
-    rows: await addProductLabels(request, sums.map(addLineFigures)),
+    key: 'products',
+    columns: createColumns(t, columnKeys),
+    rows: LABEL_KEYS.includes(sort.key)
+      ? takeFirstRows(await addProductLabels(request, sums))
+      : await addProductLabels(request, takeFirstRows(sums)),
+    rowCount: sums.length,
+    isSorted: true,
     totals: getLineTotals(sums),
+    defaultSort,
   };
 }
 
 export async function loadItemsReport(request) {
-  const {t} = request;
-  const {rows, totals} = await loadProductSales(request);
+  const section = await loadProductSection(request, {
+    columnKeys: [
+      'product',
+      'sku',
+      'category',
+      {key: 'soldQty', isStrong: true},
+      'refundedQty',
+      'discounts',
+      'netSales',
+    ],
+    defaultSort: {key: 'soldQty', isDescending: true},
+  });
+  const values = {...section.totals, productCount: section.rowCount};
   return {
-    figures: createFigures(t, {...totals, productCount: rows.length}, [
+    figures: createFigures(request.t, values, [
       'soldQty',
       'refundedQty',
       'productCount',
       'netSales',
     ]),
-    sections: [
-      {
-        key: 'products',
-        columns: createColumns(t, [
-          'product',
-          'sku',
-          'category',
-          {key: 'soldQty', isStrong: true},
-          'refundedQty',
-          'discounts',
-          'netSales',
-        ]),
-        rows,
-        totals,
-        defaultSort: {key: 'soldQty', isDescending: true},
-      },
-    ],
+    sections: [section],
   };
 }
 
 export async function loadProfitReport(request) {
-  const {t} = request;
-  const {rows, totals} = await loadProductSales(request);
+  const section = await loadProductSection(request, {
+    columnKeys: [
+      'product',
+      'netSales',
+      'cost',
+      {key: 'profit', isStrong: true},
+      'orderDiscounts',
+      'profitAfterDiscounts',
+      'margin',
+    ],
+    defaultSort: {key: 'profit', isDescending: true},
+  });
   return {
-    figures: createFigures(t, totals, [
+    figures: createFigures(request.t, section.totals, [
       'profit',
       'orderDiscounts',
       'profitAfterDiscounts',
       'margin',
     ]),
-    sections: [
-      {
-        key: 'products',
-        columns: createColumns(t, [
-          'product',
-          'netSales',
-          'cost',
-          {key: 'profit', isStrong: true},
-          'orderDiscounts',
-          'profitAfterDiscounts',
-          'margin',
-        ]),
-        rows,
-        totals,
-        defaultSort: {key: 'profit', isDescending: true},
-      },
-    ],
+    sections: [section],
   };
 }
 
 async function findBestSellerId({database, scope}) {
-  const sums = await sumLines(database, scope, 'productId');
+  const sums = await sumLines(database, scope, 'productId', ['soldQty']);
   return sortByValue(sums, row => row.soldQty, true)[0]?.id;
 }
 

@@ -9,7 +9,6 @@ import {
 import {createColumns, createFigures} from '../columns';
 import {getLineTotals, sumMeasures} from '../figures';
 import {sortByValue} from '../sorting';
-import {loadProductSales} from './products';
 
 const BY_NAME = {key: 'product', isDescending: false};
 const ALL_ROWS = {sort: BY_NAME, rowLimit: -1};
@@ -69,7 +68,7 @@ export async function loadInventoryReport(request) {
   const {database, scope, t, sorts, rowLimit} = request;
   const sort = sorts.products ?? BY_NAME;
   const salesByProductId = indexById(
-    await sumLines(database, scope, 'productId'),
+    await sumLines(database, scope, 'productId', ['soldQty']),
   );
   // The units sold are summed outside the database, which therefore cannot sort by them.
   const isBySales = sort.key === 'soldQty';
@@ -93,10 +92,9 @@ export async function loadInventoryReport(request) {
   return {...report, note: t('reports.notes.inventory')};
 }
 
-export async function loadSuppliersReport(request) {
-  const {database, scope, t} = request;
-  const productSales = await loadProductSales(request);
-  const salesBySupplierId = groupBy(productSales.rows, row => row.supplierId);
+export async function loadSuppliersReport({database, scope, t}) {
+  const sales = await sumLines(database, scope, 'supplierId');
+  const salesBySupplierId = groupBy(sales, row => row.id);
   const stockBySupplierId = indexById(
     await sumStockBySupplier(database, scope.locationId),
   );
@@ -124,7 +122,7 @@ export async function loadSuppliersReport(request) {
     };
   });
   const totals = {
-    ...productSales.totals,
+    ...getLineTotals(sales),
     ...sumMeasures(rows, ['productCount', 'delivered', 'valueAtCost']),
   };
   return {
