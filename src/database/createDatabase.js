@@ -50,9 +50,29 @@ export function createDatabase(connection, notifyChange) {
     return result;
   }
 
+  const query = (sql, params) => read(() => execute(sql, params));
+  const cachedResults = new Map();
+
+  /** Returns copies, since callers change rows in place. */
+  async function queryCached(sql, params) {
+    const key = JSON.stringify([sql, params]);
+    if (!cachedResults.has(key)) {
+      const result = query(sql, params);
+      cachedResults.set(key, result);
+      result.catch(() => cachedResults.delete(key));
+    }
+    return (await cachedResults.get(key)).map(row => ({...row}));
+  }
+
   return {
-    ...createExecutor((sql, params) => read(() => execute(sql, params))),
+    ...createExecutor(query),
+    /** An executor for the few rows that most requests read. It keeps each result until the next `write`. */
+    cached: createExecutor(queryCached),
     read,
-    write: task => read(() => runTransaction(task)),
+    write(task) {
+      // Any later read is queued behind this transaction, and so sees its rows.
+      cachedResults.clear();
+      return read(() => runTransaction(task));
+    },
   };
 }

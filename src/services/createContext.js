@@ -27,7 +27,7 @@ export async function createContext(platform) {
     runAction: createActionRunner({platform, database, createId}),
     /** Guards a read; returns the user. Writes are guarded by `runAction`. */
     async authorize(actorId, permission) {
-      const actor = await findRowById(database, 'users', actorId);
+      const actor = await findRowById(database.cached, 'users', actorId);
       assertPermission(actor, permission);
       return actor;
     },

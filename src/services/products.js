@@ -80,7 +80,7 @@ function createStockMoves(action, productId, stock) {
 export function createProductsService({database, runAction, authorize}) {
   async function readProducts(actorId, findProducts, criteria) {
     const actor = await authorize(actorId, 'sell');
-    const {locationId} = await getDevice(database);
+    const {locationId} = await getDevice(database.cached);
     const products = await findProducts(database, locationId, criteria);
     return hasPermission(actor.role, 'viewCosts')
       ? products

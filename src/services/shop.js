@@ -44,15 +44,19 @@ export function createShopService(context) {
   return {
     /** `store` and `location` are null before the first run, and `user` unless `actorId` is active. */
     async getShop({actorId} = {}) {
-      const device = await getDevice(database);
-      const user = await findRowById(database, 'users', actorId);
+      const device = await getDevice(database.cached);
+      const user = await findRowById(database.cached, 'users', actorId);
       return {
         device,
         user: isActiveRecord(user)
           ? {id: user.id, name: user.name, role: user.role}
           : null,
-        store: await getStore(database),
-        location: await findRowById(database, 'locations', device.locationId),
+        store: await getStore(database.cached),
+        location: await findRowById(
+          database.cached,
+          'locations',
+          device.locationId,
+        ),
         language: await preferences.getPreference(
           'language',
           platform.locale.getLanguage(),

@@ -8,7 +8,10 @@ export function createParkedSalesService({database, runAction, authorize}) {
   return {
     async listParkedSales({actorId}) {
       await authorize(actorId, 'sell');
-      return listParkedSales(database, (await getDevice(database)).locationId);
+      return listParkedSales(
+        database,
+        (await getDevice(database.cached)).locationId,
+      );
     },
 
     /** `sale` is stored as JSON and returned unchanged by `takeParkedSale`. */

@@ -80,7 +80,7 @@ async function createClosing(action, shift, values) {
 /** A cashier sees only the drawer of this register's latest shift, without its takings. */
 export function createShiftsService({database, runAction, authorize}) {
   async function listLatestOwnShift() {
-    const {registerNumber} = await getDevice(database);
+    const {registerNumber} = await getDevice(database.cached);
     return listShifts(database, {registerNumber, limit: 1});
   }
 
@@ -88,7 +88,7 @@ export function createShiftsService({database, runAction, authorize}) {
     async getOpenShiftId() {
       return getOpenShiftId(
         database,
-        (await getDevice(database)).registerNumber,
+        (await getDevice(database.cached)).registerNumber,
       );
     },
 

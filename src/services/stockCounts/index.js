@@ -109,7 +109,7 @@ export function createStockCountsService({
     async previewStockCount({actorId, ...values}) {
       await authorize(actorId, 'manageStock');
       const {lines} = parseOrThrow(stockCountSchema, values);
-      const {locationId} = await getDevice(database);
+      const {locationId} = await getDevice(database.cached);
       return database.read(executor =>
         compareWithBooks(
           executor,
