@@ -56,11 +56,11 @@ export function HeaderCell({column, sort, onSort}) {
   );
 }
 
-function BodyText({text, align, isStrong}) {
+function BodyText({text, width, align, isStrong}) {
   return (
     <Text
       role="cell"
-      style={styles.body}
+      style={[styles.body, {width}]}
       weight={isStrong ? 'SemiBold' : 'Regular'}
       align={align}>
       {text}

@@ -45,13 +45,35 @@ function useColumnLayout(columns, rows, tableWidth) {
     : [first, ...others];
 }
 
-function TableRow({columns, renderCell, style}) {
+function HeaderRow({columns, sort, onSort}) {
   return (
-    <View role="row" style={[useStyles().row, style]}>
+    <View role="row" style={useStyles().row}>
       <CellRow
-        data={columns.map(renderCell)}
+        data={columns.map(column => (
+          <HeaderCell {...{column, sort, onSort}} />
+        ))}
         widthArr={columns.map(column => column.width)}
       />
+    </View>
+  );
+}
+
+/** Its cells are bare texts. The library's row would wrap each in a view, which doubles a page's views. */
+function BodyRow({columns, rowIndex, isTotals}) {
+  const styles = useStyles();
+  return (
+    <View
+      role="row"
+      style={[styles.row, isTotals ? styles.totalsRow : styles.bodyRow]}>
+      {columns.map(column => (
+        <BodyCell
+          key={column.key}
+          text={column.texts[rowIndex]}
+          width={column.width}
+          align={getAlignment(column)}
+          isStrong={isTotals || column.isStrong}
+        />
+      ))}
     </View>
   );
 }
@@ -102,22 +124,13 @@ export function DataTable({
         tabIndex={0}>
         <View role="table" aria-label={label}>
           <Table>
-            <TableRow
-              columns={shownColumns}
-              renderCell={column => <HeaderCell {...{column, sort, onSort}} />}
-            />
+            <HeaderRow columns={shownColumns} sort={sort} onSort={onSort} />
             {shownRows.slice(0, drawnRowCount).map((row, index) => (
-              <TableRow
+              <BodyRow
                 key={row === totalsRow ? 'totals' : row.id}
                 columns={shownColumns}
-                renderCell={column => (
-                  <BodyCell
-                    align={getAlignment(column)}
-                    text={column.texts[index]}
-                    isStrong={row === totalsRow || column.isStrong}
-                  />
-                )}
-                style={row === totalsRow ? styles.totalsRow : styles.bodyRow}
+                rowIndex={index}
+                isTotals={row === totalsRow}
               />
             ))}
           </Table>
@@ -139,7 +152,8 @@ export function DataTable({
 const useStyles = createStyles(({colors}) => ({
   row: {
     minHeight: MIN_ROW_HEIGHT,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     paddingHorizontal: ROW_INSET,
   },
   bodyRow: {borderTopWidth: 1, borderTopColor: colors.divider},
