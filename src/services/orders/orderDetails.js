@@ -2,6 +2,7 @@ import {
   addRefundedAmounts,
   DomainError,
   indexById,
+  mergeLedgers,
   sortChronologically,
 } from '@tillwell/core';
 import {
@@ -10,14 +11,9 @@ import {
 } from 'database/repositories/orderLedgers';
 import {findRowById, findRows} from 'database/rows';
 
-const SHOWN_TABLES = [
-  'orderLines',
-  'settlements',
-  'payments',
-  'refunds',
-  'refundLines',
-  'trashRecords',
-];
+const SALE_TABLES = ['orderLines', 'settlements', 'payments'];
+/** An order with the status 'paid' has no rows in these. */
+const REVERSAL_TABLES = ['refunds', 'refundLines', 'trashRecords'];
 
 /** Returns a function that gives the record of `table` for one of `ids`. */
 async function createRecordLookup(executor, table, ids) {
@@ -92,7 +88,10 @@ async function findExchangeSource(executor, orderId) {
  * Every role may read it, so its lines carry no `unitCost`.
  */
 export async function loadOrderDetails(executor, orderId) {
-  const ledger = await getOrderLedger(executor, orderId, SHOWN_TABLES);
+  const status = await getOrderStatus(executor, orderId);
+  const tables =
+    status === 'paid' ? SALE_TABLES : [...SALE_TABLES, ...REVERSAL_TABLES];
+  const ledger = mergeLedgers(await getOrderLedger(executor, orderId, tables));
   const [order] = ledger.orders;
   if (!order) {
     throw new DomainError('notFound', `Unknown orderId ${orderId}`);
@@ -107,7 +106,7 @@ export async function loadOrderDetails(executor, orderId) {
     ...order,
     userName,
     location,
-    status: await getOrderStatus(executor, orderId),
+    status,
     customer: await findRowById(executor, 'customers', customerId),
     promoCode: promoCode?.code ?? '',
     lines: addRefundedAmounts(ledger.orderLines, ledger.refundLines).map(
