@@ -47,26 +47,24 @@ export function useServiceQuery(service, method, params, options) {
 /** For a method that takes `offset` and `limit` and returns an array. */
 export function usePagedServiceQuery(service, method, params, options) {
   const request = {actorId: useSelector(selectUserId), ...params};
-  const {
-    data,
-    error,
-    isPending,
-    isFetching,
-    hasNextPage,
-    fetchNextPage,
-    refetch,
-  } = useInfiniteQuery({
-    ...getPagedQueryOptions(useServices(), service, method, request),
-    placeholderData: keepPreviousData,
-    ...options,
-  });
-  return {
-    data: useMemo(() => data?.pages.flat(), [data]),
-    error,
-    isPending,
-    refetch,
-    loadMore: () => hasNextPage && !isFetching && fetchNextPage(),
-  };
+  const {data, error, isPending, hasNextPage, fetchNextPage, refetch} =
+    useInfiniteQuery({
+      ...getPagedQueryOptions(useServices(), service, method, request),
+      placeholderData: keepPreviousData,
+      ...options,
+    });
+  const items = useMemo(() => data?.pages.flat(), [data]);
+  return useMemo(
+    () => ({
+      data: items,
+      error,
+      isPending,
+      refetch,
+      // A fetch in progress is left to finish.
+      loadMore: () => hasNextPage && fetchNextPage({cancelRefetch: false}),
+    }),
+    [items, error, isPending, refetch, hasNextPage, fetchNextPage],
+  );
 }
 
 /** Loads a query before its screen mounts, so that screen renders once. Neither function rejects. */

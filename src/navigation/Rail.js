@@ -5,12 +5,14 @@ import {Icon} from 'common/Icon';
 import {Logo} from 'common/Logo';
 import {Text} from 'common/Text';
 import {Touchable} from 'common/Touchable';
+import {useServicePrefetch} from 'hooks/useService';
 import {useLocalization} from 'localization';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import {createContext, memo, useContext} from 'react';
 import {ScrollView, View} from 'react-native';
 import {createStyles, RADIUS} from 'theme';
+import {SECTION_PREFETCHES} from './prefetches';
 import {SECTION_ICONS} from './routes';
 
 const BOTTOM_BAR_SECTION_COUNT = 3;
@@ -19,14 +21,14 @@ const LOCK_OPTION = 'lock';
 /** A context, so that a change of section renders two items and not the navigator. */
 export const ActiveSectionContext = createContext(null);
 
-function NavigationItem({label, icon, isActive, style, onPress}) {
+function NavigationItem({label, icon, isActive, style, ...pressProps}) {
   const styles = useStyles();
   const color = isActive ? 'textInverse' : 'railText';
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
-      onPress={onPress}
+      {...pressProps}
       style={[styles.item, isActive && styles.activeItem, style]}>
       <Icon icon={icon} color={color} size={22} />
       <Text
@@ -46,10 +48,12 @@ const SectionItem = memo(function SectionTab({
   ...itemProps
 }) {
   const {t} = useLocalization();
+  const prefetchers = useServicePrefetch();
   return (
     <NavigationItem
       label={t(`navigation.${section}`)}
       icon={SECTION_ICONS[section]}
+      onPressIn={() => SECTION_PREFETCHES[section]?.(prefetchers)}
       onPress={() => onSelect(section)}
       {...itemProps}
     />

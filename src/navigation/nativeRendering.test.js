@@ -11,6 +11,7 @@ import {App} from 'App';
 import {Dimensions} from 'react-native';
 import {createTestShop} from 'test/createTestShop';
 import {TEST_PINS} from 'test/shopFixture';
+import {SECTION_PREFETCHES} from './prefetches';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -115,3 +116,29 @@ test('signing in, a dialog, a sale and each rail section log no error', async ()
   expect(shop.selectRows('orders')).toMatchObject([{total: 400}]);
   expect(logError).not.toHaveBeenCalled();
 });
+
+test.each(Object.keys(SECTION_PREFETCHES))(
+  'the %s screen uses every query that its tab prefetches',
+  async name => {
+    Dimensions.set({window: TABLET, screen: TABLET});
+    const shop = await createStockedShop();
+    await shop.sell([{product: await shop.addProduct()}]);
+    const onReady = jest.fn();
+    jest.useFakeTimers();
+    render(<App platform={shop.platform} onReady={onReady} />);
+    await signIn();
+    await findText('Tea');
+    const queryCache = onReady.mock.calls[0][0].queryClient.getQueryCache();
+    const earlierQueries = queryCache.getAll();
+
+    fireEvent(screen.getByRole('tab', {name}), 'pressIn');
+    const prefetchedQueries = queryCache.findAll({
+      predicate: query => !earlierQueries.includes(query),
+    });
+    await press(screen.getByRole('tab', {name}));
+    await findText(SECTION_TEXTS[name]);
+
+    expect(prefetchedQueries).not.toEqual([]);
+    expect(prefetchedQueries.filter(query => !query.isActive())).toEqual([]);
+  },
+);

@@ -4,7 +4,6 @@ import {Dialog} from 'common/dialogs/Dialog';
 import {ListRow} from 'common/ListRow';
 import {QueryList} from 'common/QueryList';
 import {Row} from 'common/Stack';
-import {SHORT_DRAW_DISTANCE} from 'common/VirtualList';
 import {RecordEmptyState} from 'components/Records/RecordEmptyState';
 import {useErrorToast} from 'hooks/useErrorToast';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
@@ -85,7 +84,6 @@ export function CategoriesDialog({onClose}) {
       ]}
       onClose={onClose}>
       <QueryList
-        drawDistance={SHORT_DRAW_DISTANCE}
         query={query}
         emptyState={
           <RecordEmptyState textKey="inventory.categories" icon={Layers} />

@@ -15,6 +15,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Tag from 'lucide-react-native/icons/tag';
 import Truck from 'lucide-react-native/icons/truck';
 import {ROUTES} from 'navigation/routes';
+import {memo} from 'react';
 import {ScrollView} from 'react-native';
 import {createStyles, useLayout} from 'theme';
 import {CategoriesDialog} from './CategoriesDialog';
@@ -64,7 +65,7 @@ function ToolStrip({style, contentStyle}) {
 }
 
 /** The title, the links to the stock tools, Print, Email and New: one bar when wide, else two. */
-export function InventoryHeader({onAdd}) {
+function Header({onAdd}) {
   const {t} = useLocalization();
   const {isWide, gutter} = useLayout();
   const {reports} = useServices();
@@ -77,7 +78,7 @@ export function InventoryHeader({onAdd}) {
         hasCsv={false}
         getDocument={() => reports.getInventoryDocument({actorId: user.id})}
       />
-      <NewRecordButton textKey="inventory" onPress={onAdd} />
+      <NewRecordButton textKey="inventory" onPress={() => onAdd()} />
     </>
   );
   return isWide ? (
@@ -98,6 +99,8 @@ export function InventoryHeader({onAdd}) {
     </>
   );
 }
+
+export const InventoryHeader = memo(Header);
 
 const useStyles = createStyles(({colors}) => ({
   bar: {

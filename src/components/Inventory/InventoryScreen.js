@@ -5,6 +5,7 @@ import {showToast} from 'common/toasts';
 import {RecordPlaceholder} from 'components/Records/RecordListDetail';
 import {useLocalization} from 'localization';
 import Package from 'lucide-react-native/icons/package';
+import {useCallback} from 'react';
 import {useLayout} from 'theme';
 import {InventoryHeader} from './InventoryHeader';
 import {ProductDetail} from './ProductDetail';
@@ -17,17 +18,20 @@ export function InventoryScreen() {
   const {openDialog} = useDialogs();
   const {selectedId, select} = useSelection();
 
-  async function addProduct(defaultValues) {
-    const productId = await openDialog(ProductFormDialog, {defaultValues});
-    // A narrow window stays on the list, ready for the next product.
-    if (productId && isWide) {
-      select(productId);
-    } else if (productId) {
-      showToast(t('common.saved'));
-    }
-  }
+  const addProduct = useCallback(
+    async defaultValues => {
+      const productId = await openDialog(ProductFormDialog, {defaultValues});
+      // A narrow window stays on the list, ready for the next product.
+      if (productId && isWide) {
+        select(productId);
+      } else if (productId) {
+        showToast(t('common.saved'));
+      }
+    },
+    [isWide, openDialog, select, t],
+  );
 
-  const header = <InventoryHeader onAdd={() => addProduct()} />;
+  const header = <InventoryHeader onAdd={addProduct} />;
   return (
     <Screen>
       {isWide && header}

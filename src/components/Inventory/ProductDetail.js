@@ -76,17 +76,8 @@ function SummaryCard({product}) {
   );
 }
 
-function ProductBody({product}) {
+function ProductBody({product, levels, movesQuery}) {
   const {t, formatNumber} = useLocalization();
-  const productId = product.id;
-  const {data: levels = []} = useServiceQuery(
-    'inventory',
-    'listStockByLocation',
-    {productId},
-  );
-  const movesQuery = usePagedServiceQuery('inventory', 'listStockMoves', {
-    productId,
-  });
   const hasSeveralLocations = levels.length > 1;
 
   function renderMove(move) {
@@ -122,13 +113,22 @@ function ProductBody({product}) {
 
 export function ProductDetail({id}) {
   const {openDialog} = useDialogs();
+  // Asked first, these arrive first, so the body is drawn once.
+  const {data: levels = []} = useServiceQuery(
+    'inventory',
+    'listStockByLocation',
+    {productId: id},
+  );
+  const movesQuery = usePagedServiceQuery('inventory', 'listStockMoves', {
+    productId: id,
+  });
   const query = useServiceQuery('products', 'getProduct', {id});
   return (
     <RecordDetail
       table="products"
       query={query}
       onEdit={() => openDialog(ProductFormDialog, {productId: id})}>
-      {product => <ProductBody product={product} />}
+      {product => <ProductBody {...{product, levels, movesQuery}} />}
     </RecordDetail>
   );
 }

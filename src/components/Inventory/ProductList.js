@@ -31,6 +31,38 @@ function FilteredState({isLowStock, onAdd}) {
   );
 }
 
+const FilterRow = memo(function ProductFilterRow({
+  categoryId,
+  isLowStock,
+  onCategoryChange,
+  onLowStockChange,
+}) {
+  const {t} = useLocalization();
+  const categories = useRecords('categories');
+  return (
+    <Row align="stretch">
+      <Column isFlexible>
+        <SelectField
+          isLabelHidden
+          label={t('inventory.categoryFilter')}
+          options={[
+            {value: null, label: t('inventory.allCategories')},
+            ...categories.map(({id, name}) => ({value: id, label: name})),
+          ]}
+          value={categoryId}
+          onChange={onCategoryChange}
+        />
+      </Column>
+      <Chip
+        label={t('inventory.lowStock')}
+        icon={TriangleAlert}
+        isSelected={isLowStock}
+        onPress={() => onLowStockChange(!isLowStock)}
+      />
+    </Row>
+  );
+});
+
 const SelectableRow = memo(function SelectableProductRow({
   onSelect,
   ...rowProps
@@ -40,10 +72,17 @@ const SelectableRow = memo(function SelectableProductRow({
   );
 });
 
+export function prefetchProducts({prefetchPagedQuery}) {
+  prefetchPagedQuery('products', 'searchProducts', {
+    search: '',
+    categoryId: null,
+    isLowStock: false,
+    isArchived: false,
+  });
+}
+
 /** `onAdd(defaultValues)` opens the form of a new product. */
 export function ProductList({selectedId, onSelect, onAdd}) {
-  const {t} = useLocalization();
-  const categories = useRecords('categories');
   const [chosenCategoryId, setChosenCategoryId] = useState(null);
   const [isLowStock, setIsLowStock] = useState(false);
   // Deleting the chosen category ends the filter.
@@ -63,26 +102,12 @@ export function ProductList({selectedId, onSelect, onAdd}) {
         }}
         onAdd={addProduct}
         filters={
-          <Row align="stretch">
-            <Column isFlexible>
-              <SelectField
-                isLabelHidden
-                label={t('inventory.categoryFilter')}
-                options={[
-                  {value: null, label: t('inventory.allCategories')},
-                  ...categories.map(({id, name}) => ({value: id, label: name})),
-                ]}
-                value={categoryId}
-                onChange={setChosenCategoryId}
-              />
-            </Column>
-            <Chip
-              label={t('inventory.lowStock')}
-              icon={TriangleAlert}
-              isSelected={isLowStock}
-              onPress={() => setIsLowStock(!isLowStock)}
-            />
-          </Row>
+          <FilterRow
+            categoryId={categoryId}
+            isLowStock={isLowStock}
+            onCategoryChange={setChosenCategoryId}
+            onLowStockChange={setIsLowStock}
+          />
         }
         filteredState={
           (isLowStock || categoryId) && (

@@ -91,6 +91,14 @@ function EmptyOrderList({isFiltered, onClear}) {
   );
 }
 
+export function prefetchOrders({prefetchPagedQuery, prefetchQuery}) {
+  prefetchPagedQuery('orders', 'listOrders', {search: '', ...NO_FILTERS});
+  for (const table of ['locations', 'users']) {
+    prefetchQuery('records', 'listRecords', {table});
+    prefetchQuery('records', 'listRecords', {table, isArchived: true});
+  }
+}
+
 /** With `customerId` it lists that customer's orders only. */
 export function OrderList({customerId, selectedId, onSelect}) {
   const {t} = useLocalization();

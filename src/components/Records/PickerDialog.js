@@ -1,7 +1,6 @@
 import {Dialog} from 'common/dialogs/Dialog';
 import {SearchField} from 'common/forms';
 import {QueryList} from 'common/QueryList';
-import {SHORT_DRAW_DISTANCE} from 'common/VirtualList';
 import {useLocalization} from 'localization';
 import {StyleSheet} from 'react-native';
 import {RecordEmptyState} from './RecordEmptyState';
@@ -31,7 +30,6 @@ export function PickerDialog({
         style={styles.search}
       />
       <QueryList
-        drawDistance={SHORT_DRAW_DISTANCE}
         query={query}
         renderItem={renderItem}
         emptyState={<RecordEmptyState {...{textKey, icon, search}} />}

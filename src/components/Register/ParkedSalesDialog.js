@@ -6,7 +6,6 @@ import {QueryList} from 'common/QueryList';
 import {Row} from 'common/Stack';
 import {EmptyState} from 'common/States';
 import {Text} from 'common/Text';
-import {SHORT_DRAW_DISTANCE} from 'common/VirtualList';
 import {useErrorToast} from 'hooks/useErrorToast';
 import {useExclusiveCallback} from 'hooks/useExclusiveCallback';
 import {useServiceMutation, useServiceQuery} from 'hooks/useService';
@@ -99,7 +98,6 @@ export function ParkedSalesDialog({onClose}) {
       subtitle={t('register.parkedMessage')}
       onClose={onClose}>
       <QueryList
-        drawDistance={SHORT_DRAW_DISTANCE}
         query={query}
         renderItem={({item}) => (
           <ParkedSaleRow

@@ -11,7 +11,7 @@ import {useLocalization} from 'localization';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import {useCallback, useEffect, useRef} from 'react';
+import {memo, useCallback, useEffect, useRef} from 'react';
 import {useLayout, useTheme} from 'theme';
 import {ProductTile, TILE_GAP} from './ProductTile';
 import {useAddProduct} from './useAddProduct';
@@ -82,16 +82,18 @@ function useAddFromGrid(isSearching) {
   );
 }
 
-export function ProductGrid({paneWidth, onResetFilter, ...filter}) {
+const TileList = memo(function ProductTileList({
+  query,
+  paneWidth,
+  onResetFilter,
+  ...filter
+}) {
   const {search, categoryId, sort} = filter;
   const {gutter} = useLayout();
   const {fontScale} = useTheme();
   const categories = useRecords('categories');
   const addProduct = useAddFromGrid(search !== '');
   const listRef = useRef(null);
-  const query = usePagedServiceQuery('products', 'searchProducts', filter, {
-    enabled: useIsFocused(),
-  });
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -123,4 +125,16 @@ export function ProductGrid({paneWidth, onResetFilter, ...filter}) {
       emptyState={<EmptyGrid {...filter} onResetFilter={onResetFilter} />}
     />
   );
+});
+
+/** Holds the query, so that the tiles do not render when another screen covers them. */
+export function ProductGrid(props) {
+  const {search, categoryId, sort} = props;
+  const query = usePagedServiceQuery(
+    'products',
+    'searchProducts',
+    {search, categoryId, sort},
+    {enabled: useIsFocused()},
+  );
+  return <TileList {...props} query={query} />;
 }

@@ -38,6 +38,11 @@ function ShiftRow({shift, isSelected, onPress}) {
   );
 }
 
+export function prefetchShifts({prefetchPagedQuery, prefetchQuery}) {
+  prefetchQuery('shifts', 'getOpenShiftId');
+  prefetchPagedQuery('shifts', 'listShifts');
+}
+
 export function ShiftsScreen() {
   const {t} = useLocalization();
   const {isWide} = useLayout();

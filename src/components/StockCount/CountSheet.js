@@ -3,7 +3,6 @@ import {Tabs} from 'common/Chips';
 import {IntegerField} from 'common/forms';
 import {QueryList} from 'common/QueryList';
 import {EmptyState} from 'common/States';
-import {SHORT_DRAW_DISTANCE} from 'common/VirtualList';
 import {EditorLine, LineEditor} from 'components/ProductEntry/LineEditor';
 import {LineList} from 'components/ProductEntry/LineList';
 import {
@@ -143,7 +142,6 @@ export function CountSheet({draft: {lines}, setLines, onReview}) {
         <QueryList
           key={tab}
           query={productsQuery}
-          drawDistance={SHORT_DRAW_DISTANCE}
           extraData={lines}
           emptyState={emptyState}
           renderItem={({item}) =>
