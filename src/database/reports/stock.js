@@ -71,10 +71,10 @@ export async function listStockCandidates(
     FROM ${source} ORDER BY sortValue ${ordering}`;
 
   if (sort.key === 'product' && rowLimit !== -1) {
-    // The index of names gives the first active products without a pass over the catalog.
+    // The indexes of names spare a pass over the catalog. SQLite 3.9 needs the bound to use that of archived products.
     const condition = [
       `rowid IN (
-        SELECT rowid FROM products WHERE archived = 1 UNION ALL SELECT * FROM (
+        SELECT rowid FROM products WHERE archived = 1 AND sortName >= '' UNION ALL SELECT * FROM (
           SELECT rowid FROM products WHERE archived = 0 AND deletedAt IS NULL ORDER BY sortName ${ordering}
         )
       )`,

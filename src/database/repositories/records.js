@@ -26,7 +26,8 @@ export async function listRecords(
 const USAGE_SOURCES = {
   products: [
     "stockMoves WHERE productId = ? AND (orderId IS NOT NULL OR reason IN ('delivery', 'count'))",
-    "orders CROSS JOIN orderLines ON orderId = orders.id WHERE status = 'invoice' AND productId = ?",
+    // Without a bound on its column, SQLite 3.9 does not use the index of invoices.
+    "orders CROSS JOIN orderLines ON orderId = orders.id WHERE status = 'invoice' AND createdAt >= 0 AND productId = ?",
   ],
   categories: ['products WHERE categoryId = ? AND deletedAt IS NULL'],
   customers: ['orders WHERE customerId = ?'],
