@@ -8,6 +8,9 @@ import {findRows} from 'database/rows';
 import {createPushRequests} from './pushRequests';
 import {takeQueueBatch} from './queueBatches';
 
+/** Nothing overlaps the first batch's validation or the last one's write, so smaller batches finish sooner. */
+const MAX_QUEUE_BATCH_MUTATIONS = 500;
+
 const isStored = ({status}) => status === 200 || status === 409;
 
 export function createPush(context, connection) {
@@ -18,7 +21,7 @@ export function createPush(context, connection) {
   /** Returns null if the queue holds nothing to send besides `prerequisiteIds`. */
   async function startQueuePush(prerequisiteIds) {
     const batch = await takeQueueBatch(database, {
-      limit: getBatchLimit(),
+      limit: Math.min(getBatchLimit(), MAX_QUEUE_BATCH_MUTATIONS),
       sessionTokens: await tokens.getSessionTokens(),
       sentIds: prerequisiteIds,
     });
